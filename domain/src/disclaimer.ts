@@ -1,0 +1,2 @@
+export const WELLNESS_DISCLAIMER =
+  'Evenkeel is for general wellness only, not for medical use. It does not diagnose, treat or prevent any condition.';

@@ -1,0 +1,39 @@
+import { IANAZone } from 'luxon';
+import * as z from 'zod';
+import { timestampSchema } from './fields';
+import { compareTimestamps, EPOCH, getNextTimestamp, type Timestamp } from './time';
+
+export const timeZoneSchema = z
+  .string()
+  .max(64, { abort: true })
+  .refine((timeZone) => IANAZone.isValidZone(timeZone), 'Choose a time zone.');
+
+const timeZoneChangeSchema = z.object({ timeZone: timeZoneSchema, effectiveAt: timestampSchema });
+export type TimeZoneChange = z.infer<typeof timeZoneChangeSchema>;
+
+/** Ordered by `effectiveAt`. The first entry is effective from the epoch. */
+export const timeZoneHistorySchema = z.array(timeZoneChangeSchema).max(2000);
+
+/** Returns a history whose last entry is `timeZone`. */
+export function recordTimeZone(
+  history: TimeZoneChange[],
+  timeZone: string,
+  now: Timestamp,
+): TimeZoneChange[] {
+  const lastChange = history.at(-1);
+  if (!lastChange) return [{ timeZone, effectiveAt: EPOCH }];
+  if (lastChange.timeZone === timeZone) return history;
+  return [...history, { timeZone, effectiveAt: getNextTimestamp(lastChange.effectiveAt, now) }];
+}
+
+/** The union of both histories, so a change made offline keeps the time at which it was made. */
+export function mergeTimeZoneHistories(
+  storedHistory: TimeZoneChange[],
+  receivedHistory: TimeZoneChange[],
+): TimeZoneChange[] {
+  const storedTimes = new Set(storedHistory.map((change) => change.effectiveAt));
+  const newChanges = receivedHistory.filter((change) => !storedTimes.has(change.effectiveAt));
+  return [...storedHistory, ...newChanges].sort((first, second) =>
+    compareTimestamps(first.effectiveAt, second.effectiveAt),
+  );
+}

@@ -1,0 +1,41 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+};
+
+function createPhoneProject(displayName, platform, testDirectory) {
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/test/${testDirectory}/**/*.test.{ts,tsx}`],
+    testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
+    // victory-native ships untranspiled JSX.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(victory-native|uuid|'),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{domain,server,contract,mobile/services}/**/*.test.ts'],
+    },
+  ],
+};
