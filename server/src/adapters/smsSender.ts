@@ -1,0 +1,15 @@
+export type SmsSendStatus = 'queued' | 'sent' | 'delivered' | 'failed';
+
+export interface SmsSendOptions {
+  /** Identifies the message in delivery receipts. */
+  messageId: number;
+  priority: 'normal' | 'urgent';
+}
+
+export interface SmsSender {
+  /** Resolves to `failed` for a final refusal. Rejects when a later attempt could succeed. */
+  send(to: string, body: string, options: SmsSendOptions): Promise<SmsSendStatus>;
+}
+
+/** `send` must settle within this time, which is shorter than the outbox lease. */
+export const SMS_SEND_TIMEOUT_MS = 10_000;

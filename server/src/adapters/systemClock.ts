@@ -1,0 +1,3 @@
+import type { Clock } from '@evenkeel/domain/time';
+
+export const systemClock: Clock = { getNow: () => new Date().toISOString() };

@@ -1,0 +1,54 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '@evenkeel/domain/time';
+import type { ServerContext } from './context';
+import { createNotFoundError, handleError } from './http/errors';
+import { authRoutes } from './modules/auth/routes';
+import { profileRoutes } from './modules/profile/routes';
+import { syncRoutes } from './modules/sync/routes';
+
+// Long enough to upload the largest memo over a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+
+export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    trustProxy: context.config.TRUSTED_PROXIES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  // Fastify's default handler logs and returns the URL.
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError('Route');
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  await app.register(helmet);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Evenkeel API', version: '1.0.0' },
+      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+
+  await app.register(authRoutes, { context });
+  await app.register(profileRoutes, { context });
+  await app.register(syncRoutes, { context });
+  return app;
+}

@@ -1,0 +1,28 @@
+import type { ProfileInput } from '@evenkeel/domain/profile';
+import { mergeTimeZoneHistories, recordTimeZone } from '@evenkeel/domain/timeZoneHistory';
+import { profiles } from '../../db/schema/accounts';
+import type { UserTransaction } from '../sync/revisions';
+import { findProfileRow } from './queries';
+
+export async function saveProfile(
+  { tx, userId, now }: UserTransaction,
+  input: ProfileInput,
+): Promise<void> {
+  const storedProfile = await findProfileRow(tx, userId);
+  const storedHistory = storedProfile?.timeZoneHistory ?? [];
+  const timeZoneHistory = recordTimeZone(
+    mergeTimeZoneHistories(storedHistory, input.timeZoneHistory),
+    input.timeZone,
+    now,
+  );
+  const isNewPhone = input.phone !== storedProfile?.phone;
+  const fields = {
+    ...input,
+    timeZoneHistory,
+    ...(isNewPhone && { phoneVerified: false, smsConsentAt: null }),
+  };
+  await tx
+    .insert(profiles)
+    .values({ ...fields, userId })
+    .onConflictDoUpdate({ target: profiles.userId, set: fields });
+}

@@ -1,0 +1,18 @@
+import { validatePushedRows, type PushResponse, type PushTableName } from '@evenkeel/domain/sync';
+import type { ServerContext } from '../../context';
+import { runUserTransaction } from './revisions';
+import { upsertLatestRows } from './upsert';
+
+export async function pushRows(
+  context: ServerContext,
+  userId: string,
+  tableName: PushTableName,
+  rows: unknown[],
+): Promise<PushResponse> {
+  const { validRows, rejectedRows } = validatePushedRows(tableName, rows);
+  const supersededRows = await runUserTransaction(context, userId, async (transaction) => {
+    const storedRows = await upsertLatestRows(transaction, tableName, validRows);
+    return storedRows;
+  });
+  return { rejectedRows, supersededRows };
+}

@@ -1,0 +1,70 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { dropDatabase } from '@evenkeel/dev-server/databaseAdmin';
+import { FakeClock } from '@evenkeel/dev-server/fakes/FakeClock';
+import { FakeMailer } from '@evenkeel/dev-server/fakes/FakeMailer';
+import { FakeSmsSender } from '@evenkeel/dev-server/fakes/FakeSmsSender';
+import { createDiskFileStorage } from '@evenkeel/server/adapters/fileStorage';
+import { buildApp } from '@evenkeel/server/app';
+import { appConfigSchema, parseConfig } from '@evenkeel/server/config';
+import { closeServerContext, createServerContext } from '@evenkeel/server/context';
+import { migrateDatabase } from '@evenkeel/server/db/migrate';
+import { createLogger } from '@evenkeel/server/logger';
+import { TEST_NOW, WEBHOOK_SECRET } from './builders';
+import { createTestDatabase } from './testDatabase';
+
+/** The real server on a database of its own, with fake adapters and no workers running. */
+export async function createTestServer(adapterOverrides = {}) {
+  const databaseUrl = await createTestDatabase();
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'evenkeel-test-'));
+  const logLines = [];
+  const config = parseConfig(appConfigSchema, {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'https://evenkeel.example',
+    SMS_WEBHOOK_SECRET: WEBHOOK_SECRET,
+    MAIL_FROM: 'hello@evenkeel.example',
+    SUPPORT_CONTACT: 'support@evenkeel.example',
+  });
+  const adapters = {
+    clock: new FakeClock(TEST_NOW),
+    mailer: new FakeMailer(),
+    smsSender: new FakeSmsSender(),
+    fileStorage: createDiskFileStorage(storageDirectory),
+    logger: createLogger('info', { write: (line) => logLines.push(line) }),
+    ...adapterOverrides,
+  };
+  const context = createServerContext(config, adapters);
+  await migrateDatabase(context);
+  const app = await buildApp(context);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const queryRows = async (statement, params = undefined) =>
+    (await context.db.$client.query(statement, params)).rows;
+
+  return {
+    ...adapters,
+    context,
+    url,
+    fetch,
+    databaseUrl,
+    storageDirectory,
+    logLines,
+    queryRows,
+    async reset() {
+      await queryRows(`delete from users; delete from kits; delete from sms_messages;
+        delete from sms_opt_outs; delete from rate_limits; delete from verification_codes`);
+      await rm(storageDirectory, { recursive: true, force: true });
+      adapters.clock.setNow(TEST_NOW);
+      Object.assign(adapters.mailer, new FakeMailer());
+      Object.assign(adapters.smsSender, new FakeSmsSender());
+      logLines.length = 0;
+    },
+    async close() {
+      app.server.closeAllConnections();
+      await app.close();
+      await closeServerContext(context);
+      await dropDatabase(databaseUrl);
+      await rm(storageDirectory, { recursive: true, force: true });
+    },
+  };
+}

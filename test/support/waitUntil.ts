@@ -1,0 +1,14 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 20;
+
+/** Resolves to the first truthy result of `getResult`. */
+export async function waitUntil(getResult, timeoutMs = 20_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const result = await getResult();
+    if (result) return result;
+    await delay(POLL_INTERVAL_MS);
+  }
+  throw new Error(`waitUntil timed out: timeoutMs=${timeoutMs}, condition=${getResult}`);
+}
