@@ -12,11 +12,12 @@ const emailSchema = z
   .check(z.email(INVALID_EMAIL_MESSAGE));
 
 /** Accepts "123 456" and "123-456". */
-export const verificationCodeSchema = z
+const verificationCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
+export const codeEntrySchema = z.object({ code: verificationCodeSchema });
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeVerificationSchema = z.object({
   email: emailSchema,

@@ -36,6 +36,16 @@ export const effectEntrySchema = syncedRowSchema.extend({
 });
 export type EffectEntry = z.infer<typeof effectEntrySchema>;
 
+/** An entry as lists and the report read it. */
+export interface LabeledEffectEntry extends Pick<
+  EffectEntry,
+  'id' | 'at' | 'severity' | 'seizureId' | 'notes'
+> {
+  label: string;
+  kind: EffectKind;
+  medicationName: string | null;
+}
+
 function buildPresets(kind: EffectKind, labels: string[]): EffectName[] {
   return labels.map((label) => ({
     id: deriveId('effectName', kind, label),

@@ -54,6 +54,16 @@ export const seizureSchema = syncedRowSchema.extend({
 });
 export type Seizure = z.infer<typeof seizureSchema>;
 
+/** A seizure as lists and statistics read it. */
+export interface LabeledSeizure extends Omit<Seizure, 'updatedAt' | 'deleted' | 'memoId'> {
+  typeLabel: string;
+}
+
+/** "Absence", or "Absence × 12" for a cluster. */
+export function formatSeizureTitle({ typeLabel, seizureCount }: LabeledSeizure): string {
+  return seizureCount > 1 ? `${typeLabel} × ${seizureCount}` : typeLabel;
+}
+
 /** Clamped at 0, because another phone's clock can date a seizure after `now`. */
 export function countSeizureFreeDays(
   lastSeizureAt: Timestamp,

@@ -47,6 +47,16 @@ export function compareTimestamps(first: Timestamp, second: Timestamp): number {
   return first < second ? -1 : 1;
 }
 
+/** Of two timestamps or two dates. */
+export function getEarlier(first: string, second: string): string {
+  return first < second ? first : second;
+}
+
+/** Of two timestamps or two dates. */
+export function getLater(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
 /** `now`, or 1 ms after `previous` when a wrong clock has not passed it yet. */
 export function getNextTimestamp(previous: Timestamp, now: Timestamp): Timestamp {
   return now > previous ? now : addMilliseconds(previous, 1);
@@ -88,6 +98,14 @@ export function getOffsetMs(epochMs: number, timeZone: string): number {
   const offsetMs = getDayStartOffsetMs(dayIndex, timeZone);
   const isTransitionDay = offsetMs !== getDayStartOffsetMs(dayIndex + 1, timeZone);
   return isTransitionDay ? lookUpOffsetMs(epochMs, timeZone) : offsetMs;
+}
+
+/** Compares winter and summer of the year of `now`, so America/Detroit equals America/New_York. */
+export function haveSameOffsets(firstZone: string, secondZone: string, now: Timestamp): boolean {
+  const year = now.slice(0, 4);
+  return [Date.parse(`${year}-01-15`), Date.parse(`${year}-07-15`)].every(
+    (epochMs) => getOffsetMs(epochMs, firstZone) === getOffsetMs(epochMs, secondZone),
+  );
 }
 
 function toWallClockIso(timestamp: Timestamp, timeZone: string): string {

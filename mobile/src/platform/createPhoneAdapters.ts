@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { getDeviceTimeZone, systemClock } from './clock';
+import type { PlatformAdapters } from './adapters';
+import { nativeAccessibility } from './accessibility';
+import { nativeDialogs } from './dialogs';
+import { expoDisplay } from './display';
+import { expoHaptics } from './haptics';
+import { nativeLifecycle } from './lifecycle';
+import { nativeLinks } from './links';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNetInfoNetwork } from './network';
+import { expoSecureStore } from './secureStore';
+import { createEncryptedSqlite } from './sqlite';
+
+export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
+  return {
+    apiUrl,
+    fetch: (url, options) => fetch(url, options),
+    clock: systemClock,
+    getDeviceTimeZone,
+    generateId: randomUUID,
+    sqlite: createEncryptedSqlite(expoSecureStore),
+    secureStore: expoSecureStore,
+    network: createNetInfoNetwork(apiUrl),
+    lifecycle: nativeLifecycle,
+    display: expoDisplay,
+    accessibility: nativeAccessibility,
+    dialogs: nativeDialogs,
+    DateTimePicker: NativeDateTimePicker,
+    haptics: expoHaptics,
+    links: nativeLinks,
+  };
+}

@@ -1,0 +1,48 @@
+import type { Profile, ProfileInput } from '@evenkeel/domain/profile';
+import { US_TIME_ZONES } from '@evenkeel/domain/regions';
+import { haveSameOffsets } from '@evenkeel/domain/time';
+import { recordTimeZone } from '@evenkeel/domain/timeZoneHistory';
+import type { PlatformAdapters } from '../../platform/adapters';
+import type { Services } from '../createServices';
+import { applyServerProfile } from '../sync/profileSync';
+
+export type ProfileBasics = Pick<ProfileInput, 'displayName' | 'stateCode' | 'timeZone' | 'phone'>;
+
+/** Completes onboarding. Call it when the user accepts the disclaimer. */
+export async function createProfile(services: Services, basics: ProfileBasics): Promise<void> {
+  const body = { ...basics, disclaimerAcceptedAt: services.platform.clock.getNow() };
+  await applyServerProfile(
+    services,
+    await services.api.sendRequest<Profile>('PUT', '/profile', body),
+  );
+}
+
+/** Takes effect on the phone at once, also offline. */
+export async function updateProfile(
+  { deviceStore, platform, sync }: Pick<Services, 'deviceStore' | 'platform' | 'sync'>,
+  edits: Partial<ProfileInput>,
+): Promise<void> {
+  const { profile, profileChanges } = deviceStore.getState();
+  if (!profile) throw new Error('updateProfile requires a profile, received null');
+  const changes = { ...edits };
+  if (edits.timeZone)
+    changes.timeZoneHistory = recordTimeZone(
+      profile.timeZoneHistory,
+      edits.timeZone,
+      platform.clock.getNow(),
+    );
+  await deviceStore.saveState({
+    profile: { ...profile, ...changes },
+    profileChanges: { ...profileChanges, ...changes },
+  });
+  void sync.requestSync();
+}
+
+/** The phone's zone, under its US name if it has one. */
+export function getSuggestedTimeZone({ getDeviceTimeZone, clock }: PlatformAdapters): string {
+  const deviceTimeZone = getDeviceTimeZone();
+  const usZone = US_TIME_ZONES.find(({ timeZone }) =>
+    haveSameOffsets(timeZone, deviceTimeZone, clock.getNow()),
+  );
+  return usZone?.timeZone ?? deviceTimeZone;
+}

@@ -1,0 +1,15 @@
+import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
+import type { Period } from '@evenkeel/domain/periods';
+import type { LabeledSeizure } from '@evenkeel/domain/seizures';
+import type { PageKey } from '../../data/paging';
+
+export type DiaryEvent = PageKey &
+  ({ kind: 'seizure'; seizure: LabeledSeizure } | { kind: EffectKind; entry: LabeledEffectEntry });
+
+export type DiaryEventKind = DiaryEvent['kind'];
+
+/** A null field does not filter. */
+export interface DiaryFilter {
+  kind: DiaryEventKind | null;
+  period: Period | null;
+}

@@ -1,0 +1,76 @@
+import type { EffectKind } from '@evenkeel/domain/effects';
+import { compareTimestamps, type TimeRange, type Timestamp } from '@evenkeel/domain/time';
+import type { QueryExecutor } from '../../data/database';
+import {
+  createPageQuery,
+  PAGE_SIZE,
+  toPage,
+  type Page,
+  type PageKey,
+  type PageQuery,
+} from '../../data/paging';
+import { listEffectEntries } from '../../data/repositories/effectEntries';
+import { listSeizures } from '../../data/repositories/seizures';
+import type { DiaryEvent, DiaryEventKind } from './diaryEvents';
+
+interface DiarySource {
+  kind: DiaryEventKind;
+  listEvents(db: QueryExecutor, query: PageQuery, now: Timestamp): Promise<DiaryEvent[]>;
+}
+
+function createEffectSource(kind: EffectKind): DiarySource {
+  return {
+    kind,
+    async listEvents(db, query) {
+      const entries = await listEffectEntries(db, { kind }, query);
+      return entries.map((entry) => ({ kind, id: entry.id, time: entry.at, entry }));
+    },
+  };
+}
+
+/** The densest source comes first: once the page is full, later sources read only its time span. */
+const DIARY_SOURCES: DiarySource[] = [
+  {
+    kind: 'seizure',
+    async listEvents(db, query) {
+      const seizures = await listSeizures(db, query);
+      return seizures.map((seizure) => ({
+        kind: 'seizure',
+        id: seizure.id,
+        time: seizure.startedAt,
+        seizure,
+      }));
+    },
+  },
+  createEffectSource('symptom'),
+  createEffectSource('side_effect'),
+];
+
+function compareNewestFirst(first: PageKey, second: PageKey): number {
+  return compareTimestamps(second.time, first.time) || (second.id > first.id ? 1 : -1);
+}
+
+interface DiaryPageOptions {
+  kind: DiaryEventKind | null;
+  range: TimeRange;
+  before: PageKey | null;
+  now: Timestamp;
+}
+
+export async function loadDiaryPage(
+  db: QueryExecutor,
+  { kind, range, before, now }: DiaryPageOptions,
+): Promise<Page<DiaryEvent>> {
+  let events: DiaryEvent[] = [];
+  for (const source of DIARY_SOURCES) {
+    if (kind && source.kind !== kind) continue;
+    const start = events[PAGE_SIZE - 1]?.time ?? range.start;
+    const sourceEvents = await source.listEvents(
+      db,
+      createPageQuery({ start, end: range.end }, PAGE_SIZE, before),
+      now,
+    );
+    events = [...events, ...sourceEvents].sort(compareNewestFirst).slice(0, PAGE_SIZE);
+  }
+  return toPage(events, ({ time, id }) => ({ time, id }));
+}

@@ -1,0 +1,57 @@
+import type { Profile, ProfileInput } from '@evenkeel/domain/profile';
+import type { Timestamp } from '@evenkeel/domain/time';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocalDatabase } from '../data/database';
+import { readDeviceState, writeDeviceState } from '../data/repositories/deviceState';
+import type { AppearanceSetting } from '../platform/display';
+import type { DiaryFilter } from '../services/diary/diaryEvents';
+
+export interface SeizureTimer {
+  startedAt: Timestamp;
+  stoppedAt: Timestamp | null;
+}
+
+/** State of this phone that survives a restart. Each field is stored under its name. */
+export interface DeviceState {
+  /** Whose data is on the phone. It outlives an expired session. */
+  account: { userId: string; email: string } | null;
+  /** The server's profile with `profileChanges` applied. */
+  profile: Profile | null;
+  /** Edits that the server does not have yet. */
+  profileChanges: Partial<ProfileInput> | null;
+  /** True from a returning user's sign-in until the first sync completes. */
+  isRestoring: boolean;
+  appearance: AppearanceSetting;
+  diaryFilter: DiaryFilter;
+  /** At most one is running. A second seizure can be timed before the first is logged. */
+  seizureTimers: SeizureTimer[];
+}
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  account: null,
+  profile: null,
+  profileChanges: null,
+  isRestoring: false,
+  appearance: 'dark',
+  diaryFilter: { kind: null, period: null },
+  seizureTimers: [],
+};
+
+export interface DeviceStore extends StoreApi<DeviceState> {
+  /** Applies `changes` in memory at once, so nothing waits for the database, and then stores them. */
+  saveState(changes: Partial<DeviceState>): Promise<void>;
+}
+
+export async function loadDeviceStore(database: LocalDatabase): Promise<DeviceStore> {
+  const storedState = await database.read(readDeviceState);
+  const store = createStore<DeviceState>(() => ({ ...DEFAULT_DEVICE_STATE, ...storedState }));
+  return {
+    ...store,
+    saveState(changes) {
+      // Queued before the listeners run, so that writes keep the order of the changes.
+      const completion = database.write(({ db }) => writeDeviceState(db, changes));
+      store.setState(changes);
+      return completion;
+    },
+  };
+}
