@@ -53,6 +53,14 @@ export default defineConfig(
     },
   },
   { files: ['{mobile,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    // React Navigation is typed by augmenting an interface in its global namespace.
+    files: ['mobile/src/navigation/routes.ts'],
+    rules: {
+      '@typescript-eslint/no-namespace': 'off',
+      '@typescript-eslint/no-empty-object-type': 'off',
+    },
+  },
   restrictImports(
     ['domain/**'],
     [...DEV_IMPORTS, ...MOBILE_IMPORTS, ...SERVER_IMPORTS, 'node:*', 'react*'],

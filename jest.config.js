@@ -14,11 +14,11 @@ const nodeProject = {
   },
 };
 
-function createPhoneProject(displayName, platform, testDirectory) {
+function createPhoneProject(platform) {
   return {
-    displayName,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [`<rootDir>/test/${testDirectory}/**/*.test.{ts,tsx}`],
+    testMatch: ['<rootDir>/test/{mobile/screens,mobile/platform,acceptance}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
@@ -35,7 +35,11 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{domain,server,contract,mobile/services}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/test/{domain,server,contract,mobile/services,mobile/config,browser}/**/*.test.ts',
+      ],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -1,0 +1,50 @@
+import { App } from '@evenkeel/mobile/App';
+import type { PlatformAdapters } from '@evenkeel/mobile/platform/adapters';
+import { getDeviceTimeZone, systemClock } from '@evenkeel/mobile/platform/clock';
+import { expoDisplay } from '@evenkeel/mobile/platform/display';
+import { nativeLifecycle } from '@evenkeel/mobile/platform/lifecycle';
+import { createExpoSqlite, DATABASE_NAME } from '@evenkeel/mobile/platform/sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { ReactElement } from 'react';
+import { getDevApiUrl } from '../devApiUrl';
+import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { FakeDevice } from '../fakes/FakeDevice';
+import { DialogHost } from '../fakes/DialogHost';
+import { browserNetwork, browserSecureStore } from './browserAdapters';
+import './preview.css';
+
+const device = new FakeDevice();
+
+function showNativeScreen(description: string): void {
+  void device.dialogs.chooseAction({
+    title: 'On a phone',
+    message: description,
+    actions: [],
+    cancelLabel: 'Close',
+  });
+}
+device.links.onOpen = showNativeScreen;
+
+const platform: PlatformAdapters = {
+  ...device,
+  apiUrl: getDevApiUrl(window.location.hostname),
+  fetch: (url, options) => fetch(url, options),
+  clock: systemClock,
+  getDeviceTimeZone,
+  generateId: () => crypto.randomUUID(),
+  sqlite: createExpoSqlite(() => openDatabaseAsync(DATABASE_NAME)),
+  secureStore: browserSecureStore,
+  network: browserNetwork,
+  lifecycle: nativeLifecycle,
+  DateTimePicker: FakeDateTimePicker,
+  display: { ...device.display, loadFonts: expoDisplay.loadFonts },
+};
+
+export function BrowserApp(): ReactElement {
+  return (
+    <>
+      <App platform={platform} />
+      <DialogHost dialogs={device.dialogs} />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/layout';
+import { useServices } from '../../contexts/ServicesContext';
+import { useColors } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const colors = useColors();
+  const { haptics } = useServices().platform;
+  function selectOption(option: Option<Value>): void {
+    haptics.playEffect('selection');
+    onChange(option.value);
+  }
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.accessibilityLabel ?? option.label}
+            onPress={() => selectOption(option)}
+            style={[styles.segment, isSelected && { backgroundColor: colors.brand }]}
+          >
+            <AppText
+              variant="strong"
+              color={isSelected ? 'onBrand' : 'textMuted'}
+              maxFontSizeMultiplier={1.5}
+              isCentered
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADIUS.control },
+  segment: { flex: 1, padding: SPACING.xs, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSeizureTimer } from '../../hooks/useSeizureTimer';
+import { useSeizureMutations } from '../../hooks/useSeizures';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { SeizureFormData } from '../../services/forms/seizureForm';
+import {
+  createSeizureFormSchema,
+  type SeizureFormValues,
+} from '../../services/forms/seizureFormSchema';
+import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
+import { DateTimeField } from '../forms/DateTimeField';
+import { ExpandableSection } from '../forms/ExpandableSection';
+import { FormScreen } from '../forms/FormScreen';
+import { LabelSelectionField } from '../forms/LabelSelectionField';
+import { SeverityField } from '../forms/SeverityField';
+import { SwitchField } from '../forms/SwitchField';
+import { TextField } from '../forms/TextField';
+import { DurationField } from './DurationField';
+import { SeizureTypeField } from './SeizureTypeField';
+
+interface SeizureFormProps {
+  data: SeizureFormData;
+  /** Identifies the timer draft that filled in the form. */
+  timerStartedAt?: string;
+}
+
+export function SeizureForm({ data, timerStartedAt }: SeizureFormProps): ReactElement {
+  const { seizure } = data;
+  const { clock } = useServices().platform;
+  const { saveSeizure, deleteSeizure } = useSeizureMutations();
+  const { removeTimer } = useSeizureTimer();
+  const removeDraft = timerStartedAt ? () => removeTimer(timerStartedAt) : undefined;
+  const form = useValidatedForm(
+    createSeizureFormSchema(clock, seizure?.startedAt),
+    data.defaultValues,
+  );
+  const { control } = form;
+
+  async function submitSeizure(values: SeizureFormValues): Promise<void> {
+    await saveSeizure(data, values);
+    removeDraft?.();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Save seizure"
+      successMessage="Seizure saved"
+      onSubmit={submitSeizure}
+      onDiscardDraft={removeDraft}
+      deletion={
+        seizure && {
+          label: 'Delete seizure',
+          message: 'Symptoms and rescue doses logged with it stay in your diary.',
+          onDelete: () => deleteSeizure(seizure.id),
+        }
+      }
+    >
+      {data.hasTimerOverrun && (
+        <Notice
+          tone="warning"
+          text="The timer ran for over an hour. How long did the seizure last? Enter it below, or keep Unknown."
+        />
+      )}
+      <Card>
+        <DateTimeField control={control} name="startedAt" label="When" />
+        <DurationField control={control} />
+      </Card>
+      <Card>
+        <SeizureTypeField control={control} types={data.types} />
+        <SeverityField control={control} name="severity" />
+      </Card>
+      <Card>
+        <LabelSelectionField
+          control={control}
+          name="triggers"
+          label="Possible triggers"
+          itemName="trigger"
+          options={data.triggerOptions}
+        />
+      </Card>
+      <ExpandableSection
+        title="Notes and more"
+        detail="Cluster, symptoms, rescue medicine, memo"
+        isInitiallyExpanded={seizure !== null}
+      >
+        <Card>
+          <TextField
+            control={control}
+            name="seizureCount"
+            label="How many seizures"
+            hint="For a cluster, count them all in this one entry."
+            keyboardType="number-pad"
+            selectTextOnFocus
+          />
+          <SwitchField control={control} name="fromSleep" title="Started from sleep" />
+        </Card>
+        <Card>
+          <LabelSelectionField
+            control={control}
+            name="symptoms"
+            label="Symptoms"
+            itemName="symptom"
+            options={data.symptomOptions}
+          />
+        </Card>
+        <Card>
+          <TextField
+            control={control}
+            name="notes"
+            label="Notes"
+            placeholder="Anything you want to remember"
+            multiline
+          />
+        </Card>
+      </ExpandableSection>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { EFFECT_KIND_LABELS } from '@evenkeel/domain/effects';
+import { formatDuration, joinDetails } from '@evenkeel/domain/format';
+import { formatSeizureTitle } from '@evenkeel/domain/seizures';
+import { getSeverityLabel } from '@evenkeel/domain/severity';
+import type { DiaryEvent } from '../../services/diary/diaryEvents';
+import type { RowContent } from '../common/ListRow';
+
+export function describeDiaryEvent(event: DiaryEvent): RowContent {
+  switch (event.kind) {
+    case 'seizure': {
+      const { durationSec, severity, fromSleep, triggers } = event.seizure;
+      return {
+        icon: 'flash-outline',
+        iconColor: 'seizure',
+        title: formatSeizureTitle(event.seizure),
+        detail: joinDetails([
+          durationSec !== null && formatDuration(durationSec),
+          getSeverityLabel(severity),
+          fromSleep && 'From sleep',
+          triggers.join(', '),
+        ]),
+      };
+    }
+    case 'symptom':
+    case 'side_effect': {
+      const { label, kind, severity, medicationName, seizureId } = event.entry;
+      return {
+        icon: kind === 'symptom' ? 'pulse-outline' : 'warning-outline',
+        iconColor: kind === 'symptom' ? 'sleep' : 'brandText',
+        title: label,
+        detail: joinDetails([
+          EFFECT_KIND_LABELS[kind],
+          getSeverityLabel(severity),
+          medicationName,
+          seizureId && 'With seizure',
+        ]),
+      };
+    }
+  }
+}

@@ -1,0 +1,15 @@
+import { FirstAidScreen } from '../screens/emergency/FirstAidScreen';
+import { TimerScreen } from '../screens/emergency/TimerScreen';
+import { Stack } from './routes';
+
+/** Part of every stack: these work while the app is locked or the session has expired. */
+export const emergencyScreens = (
+  <>
+    <Stack.Screen name="Timer" component={TimerScreen} options={{ title: 'Seizure timer' }} />
+    <Stack.Screen
+      name="FirstAid"
+      component={FirstAidScreen}
+      options={{ title: 'Seizure first aid' }}
+    />
+  </>
+);

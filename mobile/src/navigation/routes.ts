@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ProfileBasics } from '../services/account/profile';
+import type { EffectFormSource } from '../services/forms/effectForm';
+
+export type TabParamList = {
+  Home: undefined;
+  Diary: undefined;
+  More: undefined;
+};
+
+type StackParamList = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  AboutYou: undefined;
+  RegionUnavailable: undefined;
+  Disclaimer: { basics: ProfileBasics };
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Seizure: { seizureId?: string; timerStartedAt?: string };
+  Effect: EffectFormSource;
+  Timer: undefined;
+  FirstAid: undefined;
+
+  Settings: undefined;
+  Profile: undefined;
+  SyncStatus: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { ScreenTitle } from '../../components/common/ScreenTitle';
+import { useProfile } from '../../hooks/useProfile';
+
+export function MoreScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const profile = useProfile();
+  return (
+    <Screen>
+      <ScreenTitle title="More" />
+      <ListGroup>
+        <ListRow
+          icon="person-outline"
+          title={profile.displayName}
+          detail={profile.email}
+          onPress={() => navigate('Profile')}
+        />
+      </ListGroup>
+      <ListGroup title="Getting help">
+        <ListRow
+          icon="heart-outline"
+          title="Seizure first aid"
+          detail="Show this to someone nearby"
+          onPress={() => navigate('FirstAid')}
+        />
+      </ListGroup>
+      <ListGroup title="App">
+        <ListRow icon="settings-outline" title="Settings" onPress={() => navigate('Settings')} />
+      </ListGroup>
+    </Screen>
+  );
+}

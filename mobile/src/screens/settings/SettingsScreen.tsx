@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../components/common/Card';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { toOptions } from '../../components/forms/toOptions';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { useDeviceState } from '../../hooks/useDeviceState';
+import type { ScreenProps } from '../../navigation/routes';
+import { signOut } from '../../services/account/session';
+
+const APPEARANCE_OPTIONS = toOptions({ dark: 'Dark', light: 'Light', system: 'System' });
+
+export function SettingsScreen({
+  navigation: { navigate },
+}: ScreenProps<'Settings'>): ReactElement {
+  const services = useServices();
+  const [appearance, setAppearance] = useDeviceState('appearance');
+  const signOutAction = useAction(() => signOut(services));
+  return (
+    <Screen>
+      <ListGroup>
+        <ListRow
+          icon="person-outline"
+          title="Profile and time zone"
+          onPress={() => navigate('Profile')}
+        />
+      </ListGroup>
+      <Card title="Appearance">
+        <SegmentedControl
+          label="Appearance"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={setAppearance}
+        />
+      </Card>
+      <ListGroup title="Your data">
+        <ListRow icon="sync-outline" title="Sync status" onPress={() => navigate('SyncStatus')} />
+      </ListGroup>
+      <ListGroup title="Account">
+        <ListRow icon="log-out-outline" title="Sign out" onPress={signOutAction.run} />
+      </ListGroup>
+    </Screen>
+  );
+}
