@@ -39,6 +39,7 @@ module.exports = {
         '<rootDir>/test/{domain,server,contract,mobile/services,mobile/config,browser}/**/*.test.ts',
       ],
     },
+    { ...nodeProject, displayName: 'gateway', testMatch: ['<rootDir>/test/gateway/*.test.ts'] },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

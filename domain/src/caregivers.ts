@@ -3,6 +3,8 @@ import { createTextSchema, syncedRowSchema } from './fields';
 import { personNameSchema } from './personNames';
 import { usPhoneNumberSchema } from './phoneNumbers';
 
+export const MAX_CAREGIVER_COUNT = 10;
+
 /** The body of `POST /caregivers` and `PUT /caregivers/:id`. */
 export const caregiverInputSchema = z.object({
   name: personNameSchema,

@@ -8,10 +8,14 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '@evenkeel/domain/time';
-import type { ServerContext } from './context';
+import { toHelpContext, type ServerContext } from './context';
 import { createNotFoundError, handleError } from './http/errors';
 import { authRoutes } from './modules/auth/routes';
+import { caregiverRoutes } from './modules/caregivers/routes';
+import { healthRoutes } from './modules/health/routes';
+import { helpRoutes, locationRoutes } from './modules/help/routes';
 import { profileRoutes } from './modules/profile/routes';
+import { smsRoutes } from './modules/sms/routes';
 import { syncRoutes } from './modules/sync/routes';
 
 // Long enough to upload the largest memo over a slow mobile connection.
@@ -50,5 +54,10 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   await app.register(authRoutes, { context });
   await app.register(profileRoutes, { context });
   await app.register(syncRoutes, { context });
+  await app.register(caregiverRoutes, { context });
+  await app.register(helpRoutes, { context: toHelpContext(context) });
+  await app.register(locationRoutes, { context });
+  await app.register(smsRoutes, { context });
+  await app.register(healthRoutes, { context });
   return app;
 }

@@ -13,7 +13,8 @@ export const appConfigSchema = databaseConfigSchema.extend({
   HOST: requiredTextSchema.default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: originSchema,
-  SMS_WEBHOOK_SECRET: requiredTextSchema,
+  // Kannel treats "%" in a callback URL as a placeholder, so the secret must need no URL encoding.
+  SMS_WEBHOOK_SECRET: z.string().regex(/^[\w.~-]+$/, 'expected only letters, digits and _ . ~ -'),
   TRUSTED_PROXIES: requiredTextSchema.default('loopback'),
   MAIL_FROM: requiredTextSchema,
   SUPPORT_CONTACT: requiredTextSchema.optional(),

@@ -11,8 +11,10 @@ import { appConfigSchema, parseConfig } from '@evenkeel/server/config';
 import { closeServerContext, createServerContext } from '@evenkeel/server/context';
 import { migrateDatabase } from '@evenkeel/server/db/migrate';
 import { createLogger } from '@evenkeel/server/logger';
+import { startSmsDispatcher } from '@evenkeel/server/modules/sms/dispatcher';
 import { TEST_NOW, WEBHOOK_SECRET } from './builders';
 import { createTestDatabase } from './testDatabase';
+import { waitUntil } from './waitUntil';
 
 /** The real server on a database of its own, with fake adapters and no workers running. */
 export async function createTestServer(adapterOverrides = {}) {
@@ -50,6 +52,15 @@ export async function createTestServer(adapterOverrides = {}) {
     storageDirectory,
     logLines,
     queryRows,
+    /** Runs the dispatcher until no text is due. */
+    async sendDueTexts() {
+      const dueTextQuery = `select id from sms_messages where status = 'pending' and available_at <= $1`;
+      const isIdle = async () =>
+        (await queryRows(dueTextQuery, [adapters.clock.getNow()])).length === 0;
+      if (await isIdle()) return;
+      const stopDispatcher = startSmsDispatcher(context);
+      await waitUntil(isIdle).finally(stopDispatcher);
+    },
     async reset() {
       await queryRows(`delete from users; delete from kits; delete from sms_messages;
         delete from sms_opt_outs; delete from rate_limits; delete from verification_codes`);

@@ -20,6 +20,7 @@ export type SmsKind =
   | 'phone_code'
   | 'invitation'
   | 'reply'
+  | 'consent_reply'
   | 'dose_reminder'
   | 'missed_dose_alert'
   | 'missed_dose_correction'
