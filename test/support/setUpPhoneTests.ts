@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
@@ -7,6 +8,14 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The query cache's garbage collection timers would keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const consoleMessages = [];
 

@@ -24,6 +24,8 @@ function showNativeScreen(description: string): void {
   });
 }
 device.links.onOpen = showNativeScreen;
+device.smsComposer.onOpen = showNativeScreen;
+device.location.permission = 'granted';
 
 const platform: PlatformAdapters = {
   ...device,

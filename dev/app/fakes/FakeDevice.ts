@@ -5,7 +5,9 @@ import { FakeAccessibility } from './FakeAccessibility';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeEventSource } from './FakeEventSource';
 import { FakeLinks } from './FakeLinks';
+import { FakeLocation } from './FakeLocation';
 import { FakeSecureStore } from './FakeSecureStore';
+import { FakeSmsComposer } from './FakeSmsComposer';
 
 /** The fakes of one phone, named as in `PlatformAdapters`. They run in Node and in a browser. */
 export class FakeDevice {
@@ -15,6 +17,8 @@ export class FakeDevice {
   readonly accessibility = new FakeAccessibility();
   readonly dialogs = new FakeDialogs();
   readonly links = new FakeLinks();
+  readonly location = new FakeLocation();
+  readonly smsComposer = new FakeSmsComposer();
   readonly haptics: Haptics = { playEffect: () => undefined };
   readonly display: Display = {
     loadFonts: async () => undefined,

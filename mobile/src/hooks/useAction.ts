@@ -3,6 +3,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { describeError } from '../services/errors';
 
 export interface Action<Input> {
+  /** Does nothing while the previous run is in progress. */
   run(input: Input): void;
   isRunning: boolean;
 }
@@ -17,5 +18,10 @@ export function useAction<Input = void>(
     mutationFn: (input: Input) => operation(input),
     onError: (error) => toastStore.showToast(describeError(error, failureMessage), 'error'),
   });
-  return { run: mutate, isRunning: isPending };
+  return {
+    run(input) {
+      if (!isPending) mutate(input);
+    },
+    isRunning: isPending,
+  };
 }

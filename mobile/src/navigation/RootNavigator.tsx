@@ -4,13 +4,14 @@ import { useServices } from '../contexts/ServicesContext';
 import { useDeviceState } from '../hooks/useDeviceState';
 import { emergencyScreens } from './emergencyScreens';
 import { mainScreens } from './mainScreens';
-import { onboardingScreens, signInScreens } from './onboardingScreens';
+import { onboardingScreens, signInScreens, verifyPhoneScreen } from './onboardingScreens';
 import { StackContainer } from './StackContainer';
 
 export function RootNavigator(): ReactElement {
   const { api } = useServices();
   const { token } = useStore(api.session);
   const [profile] = useDeviceState('profile');
+  const [isTextConsentPending] = useDeviceState('isTextConsentPending');
 
   if (!token)
     return (
@@ -20,9 +21,12 @@ export function RootNavigator(): ReactElement {
       </StackContainer>
     );
   if (!profile) return <StackContainer key="onboarding">{onboardingScreens}</StackContainer>;
+  if (isTextConsentPending)
+    return <StackContainer key="consent">{verifyPhoneScreen}</StackContainer>;
   return (
     <StackContainer key="main" timerParent="Tabs">
       {mainScreens}
+      {verifyPhoneScreen}
       {emergencyScreens}
     </StackContainer>
   );

@@ -1,4 +1,5 @@
 import { FirstAidScreen } from '../screens/emergency/FirstAidScreen';
+import { HelpStatusScreen } from '../screens/emergency/HelpStatusScreen';
 import { TimerScreen } from '../screens/emergency/TimerScreen';
 import { Stack } from './routes';
 
@@ -10,6 +11,11 @@ export const emergencyScreens = (
       name="FirstAid"
       component={FirstAidScreen}
       options={{ title: 'Seizure first aid' }}
+    />
+    <Stack.Screen
+      name="HelpStatus"
+      component={HelpStatusScreen}
+      options={{ title: 'Help request' }}
     />
   </>
 );

@@ -1,3 +1,5 @@
+import { CaregiverScreen } from '../screens/caregivers/CaregiverScreen';
+import { CaregiversScreen } from '../screens/caregivers/CaregiversScreen';
 import { EffectScreen } from '../screens/diary/EffectScreen';
 import { SeizureScreen } from '../screens/diary/SeizureScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
@@ -22,6 +24,15 @@ export const mainScreens = (
       name="Effect"
       component={EffectScreen}
       options={({ route }) => ({ title: route.params.entryId ? 'Edit entry' : 'Log how you feel' })}
+    />
+
+    <Stack.Screen name="Caregivers" component={CaregiversScreen} />
+    <Stack.Screen
+      name="Caregiver"
+      component={CaregiverScreen}
+      options={({ route }) => ({
+        title: route.params.caregiver ? 'Edit caregiver' : 'Add caregiver',
+      })}
     />
 
     <Stack.Screen name="Settings" component={SettingsScreen} />

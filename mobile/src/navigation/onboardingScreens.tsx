@@ -3,6 +3,7 @@ import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
 import { RegionUnavailableScreen } from '../screens/onboarding/RegionUnavailableScreen';
 import { SignInCodeScreen } from '../screens/onboarding/SignInCodeScreen';
 import { SignInScreen } from '../screens/onboarding/SignInScreen';
+import { VerifyPhoneScreen } from '../screens/onboarding/VerifyPhoneScreen';
 import { Stack } from './routes';
 
 export const signInScreens = (
@@ -34,4 +35,13 @@ export const onboardingScreens = (
       options={{ title: 'Before you start' }}
     />
   </>
+);
+
+/** The last step of onboarding, and reachable later when it was put off. */
+export const verifyPhoneScreen = (
+  <Stack.Screen
+    name="VerifyPhone"
+    component={VerifyPhoneScreen}
+    options={{ title: 'Text messages' }}
+  />
 );

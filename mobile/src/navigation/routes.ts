@@ -1,3 +1,4 @@
+import type { Caregiver } from '@evenkeel/domain/caregivers';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -19,11 +20,17 @@ type StackParamList = {
   RegionUnavailable: undefined;
   Disclaimer: { basics: ProfileBasics };
 
+  VerifyPhone: undefined;
+
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Seizure: { seizureId?: string; timerStartedAt?: string };
   Effect: EffectFormSource;
   Timer: undefined;
   FirstAid: undefined;
+  /** `requestedAt` is set when the request was just made, and starts the undo countdown. */
+  HelpStatus: { requestId: string; requestedAt?: string };
+  Caregivers: undefined;
+  Caregiver: { caregiver?: Caregiver };
 
   Settings: undefined;
   Profile: undefined;

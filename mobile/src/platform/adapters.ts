@@ -9,6 +9,8 @@ import type { Links } from './links';
 import type { DateTimePickerProps } from './NativeDateTimePicker';
 import type { Network } from './network';
 import type { SecureStore } from './secureStore';
+import type { LocationProvider } from './location';
+import type { SmsComposer } from './smsComposer';
 import type { SqliteConnection } from './sqlite';
 
 /** Everything outside JavaScript that the app uses. An entry point passes it to `<App>`. */
@@ -28,4 +30,6 @@ export interface PlatformAdapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: Haptics;
   links: Links;
+  location: LocationProvider;
+  smsComposer: SmsComposer;
 }

@@ -10,6 +10,8 @@ import { nativeLinks } from './links';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetInfoNetwork } from './network';
 import { expoSecureStore } from './secureStore';
+import { expoLocation } from './location';
+import { expoSmsComposer } from './smsComposer';
 import { createEncryptedSqlite } from './sqlite';
 
 export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
@@ -29,5 +31,7 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     DateTimePicker: NativeDateTimePicker,
     haptics: expoHaptics,
     links: nativeLinks,
+    location: expoLocation,
+    smsComposer: expoSmsComposer,
   };
 }

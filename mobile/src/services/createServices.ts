@@ -1,9 +1,11 @@
 import type { PlatformAdapters } from '../platform/adapters';
+import { createHelpService, type HelpService } from './help/helpService';
 import { createServiceContext, type ServiceContext } from './serviceContext';
 import { createSyncService, type SyncService } from './sync/syncService';
 
 export interface Services extends ServiceContext {
   sync: SyncService;
+  help: HelpService;
 }
 
 export async function createServices(
@@ -12,5 +14,5 @@ export async function createServices(
 ): Promise<Services> {
   const context = await createServiceContext(platform, signal);
   const sync = createSyncService(context);
-  return { ...context, sync };
+  return { ...context, sync, help: createHelpService(context) };
 }

@@ -1,25 +1,33 @@
-import { MINUTE_MS } from '@evenkeel/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
 import type { Services } from './createServices';
 
 // Picks up replies by text and edits from another phone while the app stays open.
 const IDLE_SYNC_INTERVAL_MS = MINUTE_MS;
+const HELP_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Connects the services to the events that drive them, until `services.signal` aborts. */
 export function startServices(services: Services): void {
-  const { platform, networkStore, sync, signal } = services;
+  const { platform, networkStore, sync, help, signal } = services;
+
+  function contactServer(): void {
+    help.retryPendingActions();
+    void sync.requestSync();
+  }
 
   function handleForeground(): void {
-    void sync.requestSync();
+    void help.location.refreshPermission().finally(contactServer);
   }
 
   function handleNetworkChange(isOnline: boolean): void {
     const hasReconnected = isOnline && !networkStore.getState().isOnline;
     networkStore.setState({ isOnline });
-    if (!hasReconnected) return;
-    void sync.requestSync();
+    if (hasReconnected) contactServer();
   }
 
-  const syncTimer = setInterval(sync.requestSync, IDLE_SYNC_INTERVAL_MS);
+  const timers = [
+    setInterval(sync.requestSync, IDLE_SYNC_INTERVAL_MS),
+    setInterval(help.retryPendingActions, HELP_RETRY_INTERVAL_MS),
+  ];
   const subscriptions = [
     platform.network.subscribe(handleNetworkChange),
     platform.lifecycle.subscribe((state) => {
@@ -27,7 +35,7 @@ export function startServices(services: Services): void {
     }),
   ];
   signal.addEventListener('abort', () => {
-    clearInterval(syncTimer);
+    timers.forEach((timer) => clearInterval(timer));
     subscriptions.forEach((unsubscribe) => unsubscribe());
   });
   handleForeground();

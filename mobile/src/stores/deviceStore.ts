@@ -11,6 +11,13 @@ export interface SeizureTimer {
   stoppedAt: Timestamp | null;
 }
 
+/** What the server still has to be told about a help request. */
+export interface HelpAction {
+  type: 'send' | 'cancel' | 'record';
+  requestId: string;
+  requestedAt: Timestamp;
+}
+
 /** State of this phone that survives a restart. Each field is stored under its name. */
 export interface DeviceState {
   /** Whose data is on the phone. It outlives an expired session. */
@@ -21,6 +28,9 @@ export interface DeviceState {
   profileChanges: Partial<ProfileInput> | null;
   /** True from a returning user's sign-in until the first sync completes. */
   isRestoring: boolean;
+  /** True during the last step of onboarding. */
+  isTextConsentPending: boolean;
+  pendingHelpActions: HelpAction[];
   appearance: AppearanceSetting;
   diaryFilter: DiaryFilter;
   /** At most one is running. A second seizure can be timed before the first is logged. */
@@ -32,6 +42,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   profile: null,
   profileChanges: null,
   isRestoring: false,
+  isTextConsentPending: false,
+  pendingHelpActions: [],
   appearance: 'dark',
   diaryFilter: { kind: null, period: null },
   seizureTimers: [],

@@ -62,6 +62,7 @@ test('a new user reaches Home after the details and the disclaimer', async () =>
   await enterDetails();
 
   await pressButton('I understand and agree');
+  await pressButton('Not now');
 
   await expectText('Good morning, Sam');
 });

@@ -18,6 +18,8 @@ export function DiaryRow({ event }: DiaryRowProps): ReactElement {
     switch (event.kind) {
       case 'seizure':
         return navigation.navigate('Seizure', { seizureId: event.id });
+      case 'help':
+        return navigation.navigate('HelpStatus', { requestId: event.id });
       case 'symptom':
       case 'side_effect':
         return navigation.navigate('Effect', { kind: event.kind, entryId: event.id });

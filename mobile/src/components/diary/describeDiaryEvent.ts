@@ -3,6 +3,7 @@ import { formatDuration, joinDetails } from '@evenkeel/domain/format';
 import { formatSeizureTitle } from '@evenkeel/domain/seizures';
 import { getSeverityLabel } from '@evenkeel/domain/severity';
 import type { DiaryEvent } from '../../services/diary/diaryEvents';
+import { summarizeHelpRequest } from '../emergency/describeHelp';
 import type { RowContent } from '../common/ListRow';
 
 export function describeDiaryEvent(event: DiaryEvent): RowContent {
@@ -21,6 +22,13 @@ export function describeDiaryEvent(event: DiaryEvent): RowContent {
         ]),
       };
     }
+    case 'help':
+      return {
+        icon: 'hand-left-outline',
+        iconColor: 'negative',
+        title: 'Help request',
+        detail: summarizeHelpRequest(event.request, event.caregivers),
+      };
     case 'symptom':
     case 'side_effect': {
       const { label, kind, severity, medicationName, seizureId } = event.entry;

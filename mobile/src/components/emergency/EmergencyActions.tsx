@@ -1,21 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useSeizureTimer } from '../../hooks/useSeizureTimer';
 import { Button } from '../common/Button';
 import { Columns } from '../common/Columns';
 import { Call911Button } from './Call911Button';
+import { OpenHelpNotice } from './OpenHelpNotice';
 
-/** What anyone holding the phone can do without signing in or unlocking. */
+/** With the Help button, what anyone holding the phone can do without signing in or unlocking. */
 export function EmergencyActions(): ReactElement {
   const navigation = useNavigation();
+  const { openTimer } = useSeizureTimer();
   return (
-    <Columns>
+    <>
+      <OpenHelpNotice />
+      <Columns>
+        <Button
+          variant="secondary"
+          icon="stopwatch-outline"
+          label="Timer"
+          accessibilityLabel="Seizure timer"
+          onPress={openTimer}
+        />
+        <Button
+          variant="secondary"
+          icon="heart-outline"
+          label="First aid"
+          onPress={() => navigation.navigate('FirstAid')}
+        />
+      </Columns>
       <Call911Button />
-      <Button
-        variant="secondary"
-        icon="heart-outline"
-        label="First aid"
-        onPress={() => navigation.navigate('FirstAid')}
-      />
-    </Columns>
+    </>
   );
 }

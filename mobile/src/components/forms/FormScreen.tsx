@@ -13,6 +13,7 @@ interface Deletion {
   label: string;
   /** What deleting does, for the confirmation. */
   message: string;
+  confirmLabel?: string;
   onDelete(): Promise<void>;
 }
 
@@ -63,17 +64,19 @@ export function FormScreen<Values extends FieldValues>({
     else navigation.goBack();
   }
 
-  const deleteAction = useAction(async ({ label, message, onDelete }: Deletion) => {
-    const choice = await platform.dialogs.chooseAction({
-      title: `${label}?`,
-      message,
-      actions: [{ label: 'Delete', isDestructive: true }],
-    });
-    if (!choice) return;
-    await onDelete();
-    allowExit();
-    navigation.goBack();
-  });
+  const deleteAction = useAction(
+    async ({ label, message, confirmLabel = 'Delete', onDelete }: Deletion) => {
+      const choice = await platform.dialogs.chooseAction({
+        title: `${label}?`,
+        message,
+        actions: [{ label: confirmLabel, isDestructive: true }],
+      });
+      if (!choice) return;
+      await onDelete();
+      allowExit();
+      navigation.goBack();
+    },
+  );
 
   return (
     <Screen footer={<SubmitButton form={form} label={submitLabel} onSubmit={saveForm} />}>

@@ -8,9 +8,11 @@ import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { FirstAidGuide } from '../../components/emergency/FirstAidGuide';
+import { HelpButton } from '../../components/emergency/HelpButton';
 import { ProlongedSeizurePrompt } from '../../components/emergency/ProlongedSeizurePrompt';
 import { useServices } from '../../contexts/ServicesContext';
 import { useClock } from '../../hooks/useClock';
+import { useHasDiaryAccess } from '../../hooks/useHasDiaryAccess';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSeizureTimer } from '../../hooks/useSeizureTimer';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,6 +22,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
   const { platform, toastStore } = useServices();
   const { runningTimer, stopTimer, removeTimer } = useSeizureTimer();
   const elapsedSec = useClock((now) => (runningTimer ? getTimerElapsedSec(runningTimer, now) : 0));
+  const hasDiaryAccess = useHasDiaryAccess();
   useKeepAwake();
 
   if (!runningTimer) {
@@ -37,9 +40,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
 
   function stopAndLog(): void {
     stopTimer();
-    // The locked and signed-out stacks have no diary screens.
-    if (navigation.getState().routeNames.includes('Seizure'))
-      return navigation.replace('Seizure', { timerStartedAt: startedAt });
+    if (hasDiaryAccess) return navigation.replace('Seizure', { timerStartedAt: startedAt });
     toastStore.showToast(`Timed ${formatDuration(elapsedSec)}. You can log it later from Home.`);
     navigation.goBack();
   }
@@ -57,7 +58,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
   }
 
   return (
-    <Screen>
+    <Screen footer={<HelpButton />}>
       <Card>
         <AppText
           variant="display"

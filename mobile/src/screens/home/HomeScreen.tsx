@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/common/Screen';
 import { ScreenTitle } from '../../components/common/ScreenTitle';
 import { SyncNotice } from '../../components/common/SyncNotice';
+import { HelpButton } from '../../components/emergency/HelpButton';
+import { OpenHelpNotice } from '../../components/emergency/OpenHelpNotice';
+import { TextingNotices } from '../../components/home/TextingNotices';
 import { QuickAdd } from '../../components/home/QuickAdd';
 import { SeizureFreeCard } from '../../components/home/SeizureFreeCard';
 import { TimerDrafts } from '../../components/home/TimerDrafts';
@@ -22,12 +25,14 @@ export function HomeScreen(): ReactElement {
   const greeting = useClock((now) => getGreeting(toLocalTime(now, timeZone)));
   const [firstName] = displayName.split(' ');
   return (
-    <Screen>
+    <Screen footer={<HelpButton />}>
       <ScreenTitle title={`${greeting}, ${firstName}`} subtitle={formatWeekdayDate(today)} />
+      <OpenHelpNotice />
       <SyncNotice />
       <TimerDrafts />
       <SeizureFreeCard />
       <QuickAdd />
+      <TextingNotices />
     </Screen>
   );
 }

@@ -4,6 +4,9 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
+import { ScreenTitle } from '../../components/common/ScreenTitle';
+import { EmergencyActions } from '../../components/emergency/EmergencyActions';
+import { HelpButton } from '../../components/emergency/HelpButton';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { useServices } from '../../contexts/ServicesContext';
@@ -11,7 +14,6 @@ import { useDeviceState } from '../../hooks/useDeviceState';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode } from '../../services/account/session';
-import { EmergencyActions } from '../../components/emergency/EmergencyActions';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const services = useServices();
@@ -23,31 +25,48 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     navigation.navigate('SignInCode', { email });
   }
 
+  const submitButton = <SubmitButton form={form} label="Email me a code" onSubmit={sendCode} />;
+  const emailField = (
+    <TextField
+      control={form.control}
+      name="email"
+      label="Email"
+      placeholder="you@example.com"
+      hint="There is no password to remember."
+      keyboardType="email-address"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+
+  // A profile without a session means that the session expired. Help must still work.
+  if (profile) {
+    return (
+      <Screen footer={<HelpButton />}>
+        <ScreenTitle
+          title="Please sign in again"
+          subtitle="Your diary is still safe on this phone."
+        />
+        <Card>
+          {emailField}
+          {submitButton}
+        </Card>
+        <EmergencyActions />
+      </Screen>
+    );
+  }
   return (
-    <Screen footer={<SubmitButton form={form} label="Email me a code" onSubmit={sendCode} />}>
+    <Screen footer={submitButton}>
       <Logo />
       <AppText variant="title" role="heading" isCentered>
-        {profile ? 'Please sign in again' : 'Welcome to Evenkeel'}
+        Welcome to Evenkeel
       </AppText>
       <AppText color="textMuted" isCentered>
-        {profile
-          ? 'Your diary is still safe on this phone.'
-          : 'A seizure diary, dose reminders, and a quick way to reach someone.'}
+        A seizure diary, dose reminders, and a quick way to reach someone. Enter your email to start
+        or to sign in.
       </AppText>
-      <Card>
-        <TextField
-          control={form.control}
-          name="email"
-          label="Email"
-          placeholder="you@example.com"
-          hint="New or returning, there is no password to remember."
-          keyboardType="email-address"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Card>
-      <EmergencyActions />
+      <Card>{emailField}</Card>
     </Screen>
   );
 }

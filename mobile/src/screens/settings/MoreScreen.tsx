@@ -22,6 +22,12 @@ export function MoreScreen(): ReactElement {
       </ListGroup>
       <ListGroup title="Getting help">
         <ListRow
+          icon="people-outline"
+          title="Caregivers"
+          detail="Who gets your help requests"
+          onPress={() => navigate('Caregivers')}
+        />
+        <ListRow
           icon="heart-outline"
           title="Seizure first aid"
           detail="Show this to someone nearby"

@@ -1,6 +1,7 @@
-import { formatPhoneNumber } from '@evenkeel/domain/phoneNumbers';
+import { formatPhoneNumber, normalizePhoneNumber } from '@evenkeel/domain/phoneNumbers';
 import { profileInputSchema } from '@evenkeel/domain/profile';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ProfileFields } from '../../components/onboarding/ProfileFields';
 import { useServices } from '../../contexts/ServicesContext';
@@ -15,7 +16,7 @@ const formSchema = profileInputSchema.pick({
   timeZone: true,
 });
 
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const services = useServices();
   const { displayName, phone, stateCode, timeZone } = useProfile();
   const form = useValidatedForm<ProfileBasics>(formSchema, {
@@ -24,8 +25,16 @@ export function ProfileScreen(): ReactElement {
     stateCode,
     timeZone,
   });
+  const [initialPhone] = useState(phone);
+
+  function leaveScreen(): void {
+    if (normalizePhoneNumber(form.getValues('phone')) === initialPhone) navigation.goBack();
+    else navigation.replace('VerifyPhone');
+  }
+
   return (
     <FormScreen
+      onSaved={leaveScreen}
       form={form}
       submitLabel="Save profile"
       successMessage="Profile saved"

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { Caption } from '../../components/common/Caption';
 import { Card } from '../../components/common/Card';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
@@ -11,12 +13,15 @@ import { useDeviceState } from '../../hooks/useDeviceState';
 import type { ScreenProps } from '../../navigation/routes';
 import { signOut } from '../../services/account/session';
 
+const HELP_MODE_OPTIONS = toOptions({ hold: 'Hold 1 second', tap: 'One tap' });
 const APPEARANCE_OPTIONS = toOptions({ dark: 'Dark', light: 'Light', system: 'System' });
 
 export function SettingsScreen({
   navigation: { navigate },
 }: ScreenProps<'Settings'>): ReactElement {
   const services = useServices();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
   const [appearance, setAppearance] = useDeviceState('appearance');
   const signOutAction = useAction(() => signOut(services));
   return (
@@ -28,6 +33,15 @@ export function SettingsScreen({
           onPress={() => navigate('Profile')}
         />
       </ListGroup>
+      <Card title="Help button">
+        <SegmentedControl
+          label="Help button"
+          options={HELP_MODE_OPTIONS}
+          value={profile.helpMode}
+          onChange={(helpMode) => updateProfile({ helpMode })}
+        />
+        <Caption>Either way, you have 5 seconds to undo.</Caption>
+      </Card>
       <Card title="Appearance">
         <SegmentedControl
           label="Appearance"

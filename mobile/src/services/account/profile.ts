@@ -4,16 +4,28 @@ import { haveSameOffsets } from '@evenkeel/domain/time';
 import { recordTimeZone } from '@evenkeel/domain/timeZoneHistory';
 import type { PlatformAdapters } from '../../platform/adapters';
 import type { Services } from '../createServices';
-import { applyServerProfile } from '../sync/profileSync';
+import { applyServerProfile, pushProfileChanges } from '../sync/profileSync';
 
 export type ProfileBasics = Pick<ProfileInput, 'displayName' | 'stateCode' | 'timeZone' | 'phone'>;
 
 /** Completes onboarding. Call it when the user accepts the disclaimer. */
 export async function createProfile(services: Services, basics: ProfileBasics): Promise<void> {
   const body = { ...basics, disclaimerAcceptedAt: services.platform.clock.getNow() };
+  const profile = await services.api.sendRequest<Profile>('PUT', '/profile', body);
+  await services.deviceStore.saveState({ profile, isTextConsentPending: true });
+}
+
+/** Call it when the user agrees to texts. */
+export async function requestPhoneCode(services: Services): Promise<void> {
+  // The server texts the number that it has, which must be the one on the screen.
+  await pushProfileChanges(services);
+  await services.api.sendRequest('POST', '/phone/request');
+}
+
+export async function verifyPhone(services: Services, code: string): Promise<void> {
   await applyServerProfile(
     services,
-    await services.api.sendRequest<Profile>('PUT', '/profile', body),
+    await services.api.sendRequest<Profile>('POST', '/phone/verify', { code }),
   );
 }
 

@@ -1,10 +1,16 @@
 import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
+import type { Caregiver } from '@evenkeel/domain/caregivers';
+import type { HelpRequest } from '@evenkeel/domain/helpRequests';
 import type { Period } from '@evenkeel/domain/periods';
 import type { LabeledSeizure } from '@evenkeel/domain/seizures';
 import type { PageKey } from '../../data/paging';
 
 export type DiaryEvent = PageKey &
-  ({ kind: 'seizure'; seizure: LabeledSeizure } | { kind: EffectKind; entry: LabeledEffectEntry });
+  (
+    | { kind: 'seizure'; seizure: LabeledSeizure }
+    | { kind: EffectKind; entry: LabeledEffectEntry }
+    | { kind: 'help'; request: HelpRequest; caregivers: Caregiver[] }
+  );
 
 export type DiaryEventKind = DiaryEvent['kind'];
 

@@ -10,6 +10,8 @@ import {
   type PageQuery,
 } from '../../data/paging';
 import { listEffectEntries } from '../../data/repositories/effectEntries';
+import { listCaregivers } from '../../data/repositories/caregivers';
+import { listHelpRequests } from '../../data/repositories/helpRequests';
 import { listSeizures } from '../../data/repositories/seizures';
 import type { DiaryEvent, DiaryEventKind } from './diaryEvents';
 
@@ -44,6 +46,20 @@ const DIARY_SOURCES: DiarySource[] = [
   },
   createEffectSource('symptom'),
   createEffectSource('side_effect'),
+  {
+    kind: 'help',
+    async listEvents(db, query) {
+      const requests = await listHelpRequests(db, query);
+      const caregivers = requests.length > 0 ? await listCaregivers(db) : [];
+      return requests.map((request) => ({
+        kind: 'help',
+        id: request.id,
+        time: request.sentAt,
+        request,
+        caregivers,
+      }));
+    },
+  },
 ];
 
 function compareNewestFirst(first: PageKey, second: PageKey): number {

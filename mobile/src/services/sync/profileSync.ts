@@ -13,7 +13,7 @@ export async function applyServerProfile(
 }
 
 /** Applies `changes` to the server's latest profile, so another phone's edits to other fields stay. */
-export async function sendProfileChanges(
+async function sendProfileChanges(
   { api }: ServiceContext,
   changes: Partial<Profile>,
 ): Promise<Profile> {

@@ -1,0 +1,109 @@
+import { isHelpRecipient } from '@evenkeel/domain/caregivers';
+import { HELP_UNDO_WINDOW_MS, type HelpDelivery } from '@evenkeel/domain/helpRequests';
+import { getElapsedMs, SECOND_MS } from '@evenkeel/domain/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/common/Button';
+import { Caption } from '../../components/common/Caption';
+import { Columns } from '../../components/common/Columns';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { Call911Button } from '../../components/emergency/Call911Button';
+import { describeHelpState } from '../../components/emergency/describeHelp';
+import { RecipientRow } from '../../components/emergency/RecipientRow';
+import { UndoToast } from '../../components/emergency/UndoToast';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAccessibility';
+import { useCaregivers } from '../../hooks/useCaregivers';
+import { useClock } from '../../hooks/useClock';
+import { useHasDiaryAccess } from '../../hooks/useHasDiaryAccess';
+import { useHelpActions } from '../../hooks/useHelpActions';
+import { useHelpState } from '../../hooks/useHelpRequests';
+import { useProfile } from '../../hooks/useProfile';
+import type { ScreenProps } from '../../navigation/routes';
+
+const EXPECTED_POST_MS = 3 * SECOND_MS;
+const EXPECTED_DELIVERY_MS = 25 * SECOND_MS;
+/** For this long, the area where the Help button was holds no control. */
+const FINGER_GUARD_MS = 30 * SECOND_MS;
+const FINGER_GUARD_HEIGHT = 150;
+
+export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'>): ReactElement {
+  const { requestId, requestedAt } = route.params;
+  const { isOnline } = useStore(useServices().networkStore);
+  const { timeZone } = useProfile();
+  const { data: caregivers = [] } = useCaregivers();
+  const helpState = useHelpState(requestId);
+  const { request, pendingAction, isOpen } = helpState;
+  const { undoRequest, endRequest, deleteRequest } = useHelpActions(requestId);
+  const hasDiaryAccess = useHasDiaryAccess();
+
+  const getMsSincePress = (now: string): number =>
+    requestedAt ? getElapsedMs(requestedAt, now) : Infinity;
+  const undoRemainingSec = useClock((now) =>
+    Math.max(0, Math.ceil((HELP_UNDO_WINDOW_MS - getMsSincePress(now)) / SECOND_MS)),
+  );
+  const isFingerGuarded = useClock((now) => getMsSincePress(now) < FINGER_GUARD_MS);
+  const isDelayed = useClock((now) => {
+    if (pendingAction)
+      return !isOnline || getElapsedMs(pendingAction.requestedAt, now) >= EXPECTED_POST_MS;
+    return !!request && getElapsedMs(request.sentAt, now) >= EXPECTED_DELIVERY_MS;
+  });
+
+  const status = describeHelpState(helpState, caregivers, timeZone, isDelayed);
+  useAnnouncement(status.title);
+  const canUndo = isOpen && undoRemainingSec > 0 && !(pendingAction && isDelayed);
+  const findDelivery = (id: string): HelpDelivery | undefined =>
+    request?.deliveries.find(({ caregiverId }) => caregiverId === id);
+  const recipients = caregivers.filter((caregiver) =>
+    request ? findDelivery(caregiver.id) : isHelpRecipient(caregiver),
+  );
+
+  return (
+    <Screen
+      footer={
+        <View style={isFingerGuarded && styles.fingerGuard}>
+          <Caption isCentered>Evenkeel does not contact emergency services.</Caption>
+        </View>
+      }
+    >
+      {canUndo && <UndoToast remainingSec={undoRemainingSec} onUndo={undoRequest} />}
+      <StatusMessage {...status} />
+      <ListGroup>
+        {recipients.map((caregiver) => (
+          <RecipientRow
+            key={caregiver.id}
+            caregiver={caregiver}
+            delivery={findDelivery(caregiver.id)}
+            isOpen={isOpen}
+            isDelayed={isDelayed}
+          />
+        ))}
+      </ListGroup>
+      <Columns>
+        <Call911Button />
+        {isOpen && !canUndo && (
+          <Button variant="secondary" label="I'm OK now" onPress={endRequest} />
+        )}
+      </Columns>
+      <ListGroup>
+        <ListRow
+          icon="heart-outline"
+          title="Seizure first aid"
+          detail="Show this to someone nearby"
+          onPress={() => navigation.navigate('FirstAid')}
+        />
+      </ListGroup>
+      {request && !isOpen && !pendingAction && hasDiaryAccess && (
+        <Button variant="plain" label="Delete from diary" onPress={deleteRequest} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fingerGuard: { minHeight: FINGER_GUARD_HEIGHT, justifyContent: 'flex-end' },
+});
