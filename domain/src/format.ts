@@ -152,3 +152,7 @@ export function formatList(items: string[]): string {
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

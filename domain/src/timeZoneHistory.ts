@@ -37,3 +37,9 @@ export function mergeTimeZoneHistories(
     compareTimestamps(first.effectiveAt, second.effectiveAt),
   );
 }
+
+export function getTimeZoneAt(history: TimeZoneChange[], time: Timestamp): string {
+  const change = history.findLast(({ effectiveAt }) => effectiveAt <= time) ?? history[0];
+  if (!change) throw new Error('Invalid timeZoneHistory: expected at least one entry');
+  return change.timeZone;
+}

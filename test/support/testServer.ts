@@ -10,6 +10,7 @@ import { buildApp } from '@evenkeel/server/app';
 import { appConfigSchema, parseConfig } from '@evenkeel/server/config';
 import { closeServerContext, createServerContext } from '@evenkeel/server/context';
 import { migrateDatabase } from '@evenkeel/server/db/migrate';
+import { JOBS } from '@evenkeel/server/jobs';
 import { createLogger } from '@evenkeel/server/logger';
 import { startSmsDispatcher } from '@evenkeel/server/modules/sms/dispatcher';
 import { TEST_NOW, WEBHOOK_SECRET } from './builders';
@@ -60,6 +61,12 @@ export async function createTestServer(adapterOverrides = {}) {
       if (await isIdle()) return;
       const stopDispatcher = startSmsDispatcher(context);
       await waitUntil(isIdle).finally(stopDispatcher);
+    },
+    /** Moves the clock to `time`, runs every periodic job once, and sends the texts. */
+    async runJobsAt(time) {
+      adapters.clock.setNow(time);
+      for (const job of Object.values(JOBS)) await job(context, time);
+      await this.sendDueTexts();
     },
     async reset() {
       await queryRows(`delete from users; delete from kits; delete from sms_messages;

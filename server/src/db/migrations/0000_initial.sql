@@ -230,6 +230,7 @@ CREATE TABLE "planned_doses" (
 	"slot_id" text NOT NULL,
 	"scheduled_at" timestamp with time zone NOT NULL,
 	"dose_amount" double precision NOT NULL,
+	"is_texted" boolean NOT NULL,
 	CONSTRAINT "planned_doses_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

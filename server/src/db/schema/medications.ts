@@ -72,6 +72,7 @@ export const plannedDoses = pgTable(
     slotId: text().notNull(),
     scheduledAt: timestamptz().notNull(),
     doseAmount: doublePrecision().notNull(),
+    isTexted: boolean().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

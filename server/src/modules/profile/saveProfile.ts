@@ -1,13 +1,15 @@
 import type { ProfileInput } from '@evenkeel/domain/profile';
 import { mergeTimeZoneHistories, recordTimeZone } from '@evenkeel/domain/timeZoneHistory';
 import { profiles } from '../../db/schema/accounts';
+import { replanUserDoses } from '../doses/planning';
 import type { UserTransaction } from '../sync/revisions';
 import { findProfileRow } from './queries';
 
 export async function saveProfile(
-  { tx, userId, now }: UserTransaction,
+  transaction: UserTransaction,
   input: ProfileInput,
 ): Promise<void> {
+  const { tx, userId, now } = transaction;
   const storedProfile = await findProfileRow(tx, userId);
   const storedHistory = storedProfile?.timeZoneHistory ?? [];
   const timeZoneHistory = recordTimeZone(
@@ -25,4 +27,5 @@ export async function saveProfile(
     .insert(profiles)
     .values({ ...fields, userId })
     .onConflictDoUpdate({ target: profiles.userId, set: fields });
+  await replanUserDoses(transaction);
 }

@@ -6,6 +6,7 @@ import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/database';
 import { consumeRateLimit } from '../auth/rateLimits';
 import { confirmNewestInvitation, refreshCaregiverStatuses } from '../caregivers/consent';
+import { markDosesByReply } from '../doses/replies';
 import { answerOpenHelpRequests } from '../help/deliveries';
 import { addOptOut, removeOptOut } from './optOuts';
 import { queueSms, type SmsDraft } from './outbox';
@@ -54,8 +55,10 @@ async function handleKeyword(
     case 'ok':
       await answerOpenHelpRequests(context, phone);
       return null;
-    default:
-      return null;
+    case 'taken':
+      return markDosesByReply(context, phone, 'taken');
+    case 'skip':
+      return markDosesByReply(context, phone, 'skipped');
   }
 }
 

@@ -1,5 +1,6 @@
 import { validatePushedRows, type PushResponse, type PushTableName } from '@evenkeel/domain/sync';
 import type { ServerContext } from '../../context';
+import { replanUserDoses } from '../doses/planning';
 import { runUserTransaction } from './revisions';
 import { upsertLatestRows } from './upsert';
 
@@ -12,6 +13,8 @@ export async function pushRows(
   const { validRows, rejectedRows } = validatePushedRows(tableName, rows);
   const supersededRows = await runUserTransaction(context, userId, async (transaction) => {
     const storedRows = await upsertLatestRows(transaction, tableName, validRows);
+    if (tableName === 'medications' || tableName === 'medicationSchedules')
+      await replanUserDoses(transaction);
     return storedRows;
   });
   return { rejectedRows, supersededRows };

@@ -1,0 +1,27 @@
+import type { Timestamp } from '@evenkeel/domain/time';
+import { sql, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { runTransaction } from '../../db/database';
+import { queueSms, type SmsDraft } from './outbox';
+
+const BATCH_SIZE = 2000;
+
+/**
+ * Queues one text for each row of `query`. The rows are read through a cursor and each batch is
+ * committed on its own, so memory stays flat and sending starts with the first batch.
+ */
+export async function queueSmsForRows<Row>(
+  { db }: ServerContext,
+  query: SQL,
+  buildDraft: (row: Row) => SmsDraft,
+  now: Timestamp,
+): Promise<void> {
+  await runTransaction(db, async (cursorTx) => {
+    await cursorTx.execute(sql`declare draft_rows no scroll cursor for ${query}`);
+    for (;;) {
+      const { rows } = await cursorTx.execute(sql.raw(`fetch ${BATCH_SIZE} from draft_rows`));
+      if (rows.length === 0) return;
+      await runTransaction(db, (tx) => queueSms(tx, (rows as Row[]).map(buildDraft), now));
+    }
+  });
+}
