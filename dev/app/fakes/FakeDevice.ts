@@ -6,6 +6,7 @@ import { FakeDialogs } from './FakeDialogs';
 import { FakeEventSource } from './FakeEventSource';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeSecureStore } from './FakeSecureStore';
 import { FakeSmsComposer } from './FakeSmsComposer';
 
@@ -19,6 +20,7 @@ export class FakeDevice {
   readonly links = new FakeLinks();
   readonly location = new FakeLocation();
   readonly smsComposer = new FakeSmsComposer();
+  readonly pushGateway = new FakePushGateway();
   readonly haptics: Haptics = { playEffect: () => undefined };
   readonly display: Display = {
     loadFonts: async () => undefined,

@@ -9,6 +9,7 @@ import { FONTS } from '../constants/typography';
 import { useColors } from '../contexts/ThemeContext';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MedicationsScreen } from '../screens/medications/MedicationsScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import type { TabParamList } from './routes';
 
@@ -56,6 +57,11 @@ export function Tabs(): ReactElement {
         name="Diary"
         component={DiaryScreen}
         options={createTabOptions('book', 'book-outline')}
+      />
+      <Tab.Screen
+        name="Medications"
+        component={MedicationsScreen}
+        options={createTabOptions('medkit', 'medkit-outline')}
       />
       <Tab.Screen
         name="More"

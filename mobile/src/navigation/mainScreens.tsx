@@ -2,6 +2,11 @@ import { CaregiverScreen } from '../screens/caregivers/CaregiverScreen';
 import { CaregiversScreen } from '../screens/caregivers/CaregiversScreen';
 import { EffectScreen } from '../screens/diary/EffectScreen';
 import { SeizureScreen } from '../screens/diary/SeizureScreen';
+import { DoseHistoryScreen } from '../screens/medications/DoseHistoryScreen';
+import { DoseScreen } from '../screens/medications/DoseScreen';
+import { MedicationFormScreen } from '../screens/medications/MedicationFormScreen';
+import { MedicationScreen } from '../screens/medications/MedicationScreen';
+import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
@@ -35,7 +40,23 @@ export const mainScreens = (
       })}
     />
 
+    <Stack.Screen name="Medication" component={MedicationScreen} />
+    <Stack.Screen
+      name="MedicationForm"
+      component={MedicationFormScreen}
+      options={({ route }) => ({
+        title: route.params.medication ? 'Edit medication' : 'Add medication',
+      })}
+    />
+    <Stack.Screen name="Dose" component={DoseScreen} />
+    <Stack.Screen
+      name="DoseHistory"
+      component={DoseHistoryScreen}
+      options={{ title: 'Dose history' }}
+    />
+
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Reminders" component={RemindersScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen
       name="SyncStatus"

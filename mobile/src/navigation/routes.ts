@@ -1,4 +1,6 @@
 import type { Caregiver } from '@evenkeel/domain/caregivers';
+import type { Dose } from '@evenkeel/domain/doseEvents';
+import type { MedicationHistory } from '@evenkeel/domain/schedules';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -10,6 +12,7 @@ import type { EffectFormSource } from '../services/forms/effectForm';
 export type TabParamList = {
   Home: undefined;
   Diary: undefined;
+  Medications: undefined;
   More: undefined;
 };
 
@@ -32,7 +35,13 @@ type StackParamList = {
   Caregivers: undefined;
   Caregiver: { caregiver?: Caregiver };
 
+  Medication: { medicationId: string };
+  MedicationForm: { medication?: MedicationHistory };
+  Dose: { dose: Dose };
+  DoseHistory: { medicationId?: string };
+
   Settings: undefined;
+  Reminders: undefined;
   Profile: undefined;
   SyncStatus: undefined;
 };

@@ -8,6 +8,7 @@ import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
 import type { DateTimePickerProps } from './NativeDateTimePicker';
 import type { Network } from './network';
+import type { PushGateway } from './pushGateway';
 import type { SecureStore } from './secureStore';
 import type { LocationProvider } from './location';
 import type { SmsComposer } from './smsComposer';
@@ -32,4 +33,5 @@ export interface PlatformAdapters {
   links: Links;
   location: LocationProvider;
   smsComposer: SmsComposer;
+  pushGateway: PushGateway;
 }

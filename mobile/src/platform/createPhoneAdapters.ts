@@ -9,6 +9,7 @@ import { nativeLifecycle } from './lifecycle';
 import { nativeLinks } from './links';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetInfoNetwork } from './network';
+import { expoPushGateway } from './pushGateway';
 import { expoSecureStore } from './secureStore';
 import { expoLocation } from './location';
 import { expoSmsComposer } from './smsComposer';
@@ -33,5 +34,6 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     links: nativeLinks,
     location: expoLocation,
     smsComposer: expoSmsComposer,
+    pushGateway: expoPushGateway,
   };
 }

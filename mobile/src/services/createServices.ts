@@ -1,11 +1,13 @@
 import type { PlatformAdapters } from '../platform/adapters';
 import { createHelpService, type HelpService } from './help/helpService';
+import { createReminderService, type ReminderService } from './reminders/reminderService';
 import { createServiceContext, type ServiceContext } from './serviceContext';
 import { createSyncService, type SyncService } from './sync/syncService';
 
 export interface Services extends ServiceContext {
   sync: SyncService;
   help: HelpService;
+  reminders: ReminderService;
 }
 
 export async function createServices(
@@ -14,5 +16,10 @@ export async function createServices(
 ): Promise<Services> {
   const context = await createServiceContext(platform, signal);
   const sync = createSyncService(context);
-  return { ...context, sync, help: createHelpService(context) };
+  return {
+    ...context,
+    sync,
+    help: createHelpService(context),
+    reminders: createReminderService(context, sync),
+  };
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
 import type { Services } from './createServices';
 
 // Picks up replies by text and edits from another phone while the app stays open.
@@ -7,7 +7,7 @@ const HELP_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Connects the services to the events that drive them, until `services.signal` aborts. */
 export function startServices(services: Services): void {
-  const { platform, networkStore, sync, help, signal } = services;
+  const { platform, database, networkStore, sync, help, reminders, signal } = services;
 
   function contactServer(): void {
     help.retryPendingActions();
@@ -16,6 +16,7 @@ export function startServices(services: Services): void {
 
   function handleForeground(): void {
     void help.location.refreshPermission().finally(contactServer);
+    void reminders.rescheduleReminders();
   }
 
   function handleNetworkChange(isOnline: boolean): void {
@@ -26,9 +27,12 @@ export function startServices(services: Services): void {
 
   const timers = [
     setInterval(sync.requestSync, IDLE_SYNC_INTERVAL_MS),
+    setInterval(reminders.reconcileReminders, HOUR_MS),
     setInterval(help.retryPendingActions, HELP_RETRY_INTERVAL_MS),
   ];
   const subscriptions = [
+    database.subscribe(reminders.reconcileReminders),
+    platform.pushGateway.subscribe(reminders.handleResponse),
     platform.network.subscribe(handleNetworkChange),
     platform.lifecycle.subscribe((state) => {
       if (state === 'active') handleForeground();

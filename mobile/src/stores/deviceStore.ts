@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalDatabase } from '../data/database';
 import { readDeviceState, writeDeviceState } from '../data/repositories/deviceState';
 import type { AppearanceSetting } from '../platform/display';
+import type { PermissionStatus } from '../platform/permissions';
 import type { DiaryFilter } from '../services/diary/diaryEvents';
 
 export interface SeizureTimer {
@@ -31,6 +32,10 @@ export interface DeviceState {
   /** True during the last step of onboarding. */
   isTextConsentPending: boolean;
   pendingHelpActions: HelpAction[];
+  /** The last known answer. Android cannot tell "never asked" from "denied", so it is kept here. */
+  notificationPermission: PermissionStatus;
+  /** The zone of this phone that the user has already been asked about. */
+  promptedTimeZone: string | null;
   appearance: AppearanceSetting;
   diaryFilter: DiaryFilter;
   /** At most one is running. A second seizure can be timed before the first is logged. */
@@ -44,6 +49,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isRestoring: false,
   isTextConsentPending: false,
   pendingHelpActions: [],
+  notificationPermission: 'undetermined',
+  promptedTimeZone: null,
   appearance: 'dark',
   diaryFilter: { kind: null, period: null },
   seizureTimers: [],

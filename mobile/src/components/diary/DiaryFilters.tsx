@@ -17,6 +17,7 @@ const KIND_OPTIONS: Option<DiaryEventKind | null>[] = [
   { value: 'seizure', label: 'Seizures' },
   { value: 'symptom', label: 'Symptoms' },
   { value: 'side_effect', label: 'Side effects' },
+  { value: 'dose', label: 'Doses' },
   { value: 'help', label: 'Help requests' },
 ];
 

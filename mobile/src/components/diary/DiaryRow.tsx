@@ -18,6 +18,8 @@ export function DiaryRow({ event }: DiaryRowProps): ReactElement {
     switch (event.kind) {
       case 'seizure':
         return navigation.navigate('Seizure', { seizureId: event.id });
+      case 'dose':
+        return navigation.navigate('Dose', { dose: event.dose });
       case 'help':
         return navigation.navigate('HelpStatus', { requestId: event.id });
       case 'symptom':

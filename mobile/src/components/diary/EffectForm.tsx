@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../hooks/useClock';
 import { useEffectMutations } from '../../hooks/useEffectEntries';
+import { useMedications } from '../../hooks/useMedications';
 import { useProfile } from '../../hooks/useProfile';
 import { useLinkableSeizures } from '../../hooks/useSeizures';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -32,6 +33,7 @@ export function EffectForm({ data }: EffectFormProps): ReactElement {
   const form = useValidatedForm(createEffectFormSchema(clock, entry?.at), data.defaultValues);
   const { control } = form;
   const [kind, at, seizureId] = useWatch({ control, name: ['kind', 'at', 'seizureId'] });
+  const { data: medications = [] } = useMedications();
   const { data: seizures = [] } = useLinkableSeizures(at, seizureId);
 
   const kindLabel = EFFECT_KIND_LABELS[kind];
@@ -68,6 +70,15 @@ export function EffectForm({ data }: EffectFormProps): ReactElement {
         <DateTimeField control={control} name="at" label="When" />
       </Card>
       <Card>
+        <SelectField
+          control={control}
+          name="medicationId"
+          label="Linked medication"
+          options={[
+            NO_LINK_OPTION,
+            ...medications.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
         <SelectField
           control={control}
           name="seizureId"

@@ -14,6 +14,7 @@ import { DateTimeField } from '../forms/DateTimeField';
 import { ExpandableSection } from '../forms/ExpandableSection';
 import { FormScreen } from '../forms/FormScreen';
 import { LabelSelectionField } from '../forms/LabelSelectionField';
+import { MultiSelectField } from '../forms/MultiSelectField';
 import { SeverityField } from '../forms/SeverityField';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
@@ -104,6 +105,19 @@ export function SeizureForm({ data, timerStartedAt }: SeizureFormProps): ReactEl
             label="Symptoms"
             itemName="symptom"
             options={data.symptomOptions}
+          />
+        </Card>
+        <Card>
+          <MultiSelectField
+            control={control}
+            name="rescueMedicationIds"
+            label="Rescue medicine given"
+            options={data.rescueMedications.map(({ id, name }) => ({ value: id, label: name }))}
+            hint={
+              data.rescueMedications.length === 0
+                ? 'An as-needed medication that you add appears here.'
+                : undefined
+            }
           />
         </Card>
         <Card>

@@ -4,6 +4,7 @@ import { formatSeizureTitle } from '@evenkeel/domain/seizures';
 import { getSeverityLabel } from '@evenkeel/domain/severity';
 import type { DiaryEvent } from '../../services/diary/diaryEvents';
 import { summarizeHelpRequest } from '../emergency/describeHelp';
+import { describeDose } from '../doses/describeDose';
 import type { RowContent } from '../common/ListRow';
 
 export function describeDiaryEvent(event: DiaryEvent): RowContent {
@@ -22,6 +23,8 @@ export function describeDiaryEvent(event: DiaryEvent): RowContent {
         ]),
       };
     }
+    case 'dose':
+      return describeDose(event.dose);
     case 'help':
       return {
         icon: 'hand-left-outline',

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/common/Screen';
 import { ScreenTitle } from '../../components/common/ScreenTitle';
 import { SyncNotice } from '../../components/common/SyncNotice';
+import { useTimeZonePrompt } from '../../hooks/useTimeZonePrompt';
+import { DoseChecklist } from '../../components/doses/DoseChecklist';
 import { HelpButton } from '../../components/emergency/HelpButton';
 import { OpenHelpNotice } from '../../components/emergency/OpenHelpNotice';
 import { TextingNotices } from '../../components/home/TextingNotices';
@@ -23,6 +25,7 @@ export function HomeScreen(): ReactElement {
   const { displayName, timeZone } = useProfile();
   const today = useToday();
   const greeting = useClock((now) => getGreeting(toLocalTime(now, timeZone)));
+  useTimeZonePrompt();
   const [firstName] = displayName.split(' ');
   return (
     <Screen footer={<HelpButton />}>
@@ -33,6 +36,7 @@ export function HomeScreen(): ReactElement {
       <SeizureFreeCard />
       <QuickAdd />
       <TextingNotices />
+      <DoseChecklist />
     </Screen>
   );
 }

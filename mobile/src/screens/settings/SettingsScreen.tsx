@@ -32,6 +32,11 @@ export function SettingsScreen({
           title="Profile and time zone"
           onPress={() => navigate('Profile')}
         />
+        <ListRow
+          icon="notifications-outline"
+          title="Reminders"
+          onPress={() => navigate('Reminders')}
+        />
       </ListGroup>
       <Card title="Help button">
         <SegmentedControl

@@ -12,7 +12,11 @@ export type ProfileBasics = Pick<ProfileInput, 'displayName' | 'stateCode' | 'ti
 export async function createProfile(services: Services, basics: ProfileBasics): Promise<void> {
   const body = { ...basics, disclaimerAcceptedAt: services.platform.clock.getNow() };
   const profile = await services.api.sendRequest<Profile>('PUT', '/profile', body);
-  await services.deviceStore.saveState({ profile, isTextConsentPending: true });
+  await services.deviceStore.saveState({
+    profile,
+    isTextConsentPending: true,
+    promptedTimeZone: getSuggestedTimeZone(services.platform),
+  });
 }
 
 /** Call it when the user agrees to texts. */

@@ -19,6 +19,7 @@ export async function clearPhone({
   deviceStore.setState({ ...DEFAULT_DEVICE_STATE, appearance });
   await database.erase();
   await platform.secureStore.deleteSecret('sessionToken');
+  await platform.pushGateway.clearNotifications();
   await deviceStore.saveState({ appearance });
 }
 

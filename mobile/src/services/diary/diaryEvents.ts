@@ -1,6 +1,7 @@
 import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
 import type { Caregiver } from '@evenkeel/domain/caregivers';
 import type { HelpRequest } from '@evenkeel/domain/helpRequests';
+import type { Dose } from '@evenkeel/domain/doseEvents';
 import type { Period } from '@evenkeel/domain/periods';
 import type { LabeledSeizure } from '@evenkeel/domain/seizures';
 import type { PageKey } from '../../data/paging';
@@ -9,6 +10,7 @@ export type DiaryEvent = PageKey &
   (
     | { kind: 'seizure'; seizure: LabeledSeizure }
     | { kind: EffectKind; entry: LabeledEffectEntry }
+    | { kind: 'dose'; dose: Dose }
     | { kind: 'help'; request: HelpRequest; caregivers: Caregiver[] }
   );
 

@@ -12,6 +12,8 @@ import {
 import { listEffectEntries } from '../../data/repositories/effectEntries';
 import { listCaregivers } from '../../data/repositories/caregivers';
 import { listHelpRequests } from '../../data/repositories/helpRequests';
+import type { Dose } from '@evenkeel/domain/doseEvents';
+import { listMarkedDoses, listMissedDoses } from '../../data/repositories/doses';
 import { listSeizures } from '../../data/repositories/seizures';
 import type { DiaryEvent, DiaryEventKind } from './diaryEvents';
 
@@ -30,8 +32,20 @@ function createEffectSource(kind: EffectKind): DiarySource {
   };
 }
 
+function toDoseEvent(dose: Dose): DiaryEvent {
+  return { kind: 'dose', id: dose.id, time: dose.actedAt ?? dose.scheduledAt, dose };
+}
+
 /** The densest source comes first: once the page is full, later sources read only its time span. */
 const DIARY_SOURCES: DiarySource[] = [
+  {
+    kind: 'dose',
+    listEvents: async (db, query) => (await listMarkedDoses(db, query)).map(toDoseEvent),
+  },
+  {
+    kind: 'dose',
+    listEvents: async (db, query, now) => (await listMissedDoses(db, query, now)).map(toDoseEvent),
+  },
   {
     kind: 'seizure',
     async listEvents(db, query) {

@@ -6,6 +6,9 @@ import { listEffectEntries, replaceSeizureSymptoms } from '../../data/repositori
 import { listEffectNames } from '../../data/repositories/effectNames';
 import { listLatestSeizures, saveSeizure } from '../../data/repositories/seizures';
 import { ensureSeizureType, listSeizureTypes } from '../../data/repositories/seizureTypes';
+import { getScheduleAt, type MedicationHistory } from '@evenkeel/domain/schedules';
+import { listMedications } from '../../data/repositories/medications';
+import { listRescueDoses, replaceRescueDoses } from '../../data/repositories/rescueDoses';
 import { findRow } from '../../data/syncedRows';
 import type { SeizureTimer } from '../../stores/deviceStore';
 import { getTimerElapsedSec } from '../diary/seizureTimer';
@@ -27,6 +30,7 @@ export interface SeizureFormData {
   types: SeizureType[];
   triggerOptions: string[];
   symptomOptions: string[];
+  rescueMedications: MedicationHistory[];
   /** The timer ran past the longest valid duration, so the user must enter one. */
   hasTimerOverrun: boolean;
 }
@@ -51,12 +55,20 @@ export async function loadSeizureForm(
   const recentSeizures = await listLatestSeizures(db, RECENT_SEIZURE_COUNT);
   const lastType = types.find((type) => type.id === recentSeizures[0]?.typeId);
   const symptoms = seizureId ? await listEffectEntries(db, { kind: 'symptom', seizureId }) : [];
+  const rescueDoses = seizureId ? await listRescueDoses(db, seizureId) : [];
+  const rescueMedicationIds = rescueDoses.map(({ medicationId }) => medicationId);
+  const rescueMedications = (await listMedications(db)).filter(
+    (medication) =>
+      rescueMedicationIds.includes(medication.id) ||
+      (medication.asNeeded && getScheduleAt(medication, now).active),
+  );
   const timerSec = timer && getTimerElapsedSec(timer, now);
   const hasTimerOverrun = timerSec !== null && timerSec > MAX_SEIZURE_DURATION_SEC;
 
   return {
     seizure,
     types,
+    rescueMedications,
     hasTimerOverrun,
     triggerOptions: listDistinctLabels([
       ...PRESET_TRIGGERS,
@@ -73,6 +85,7 @@ export async function loadSeizureForm(
       seizureCount: String(seizure?.seizureCount ?? 1),
       fromSleep: seizure?.fromSleep ?? false,
       symptoms: { labels: symptoms.map(({ label }) => label), draft: '' },
+      rescueMedicationIds,
       notes: seizure?.notes ?? '',
     },
   };
@@ -99,6 +112,11 @@ export async function saveSeizureForm(
     notes: values.notes,
   };
   await saveSeizure(transaction, seizure);
+  await replaceRescueDoses(
+    transaction,
+    seizure,
+    data.rescueMedications.filter(({ id }) => values.rescueMedicationIds.includes(id)),
+  );
   await replaceSeizureSymptoms(
     transaction,
     seizure,

@@ -38,6 +38,7 @@ export interface SeizureFormValues {
   seizureCount: string;
   fromSleep: boolean;
   symptoms: LabelSelection;
+  rescueMedicationIds: string[];
   notes: string;
 }
 
@@ -73,6 +74,7 @@ export function createSeizureFormSchema(
       seizureCount: createTypedNumberSchema(seizureCount.unwrap()),
       fromSleep: z.boolean(),
       symptoms: labelSelectionSchema,
+      rescueMedicationIds: z.array(z.string()),
       notes: notesSchema,
     })
     .refine((values) => values.typeId !== NEW_TYPE_ID || values.newTypeLabel !== '', {
