@@ -14,6 +14,7 @@ import { authRoutes } from './modules/auth/routes';
 import { caregiverRoutes } from './modules/caregivers/routes';
 import { healthRoutes } from './modules/health/routes';
 import { helpRoutes, locationRoutes } from './modules/help/routes';
+import { memoRoutes } from './modules/memos/routes';
 import { profileRoutes } from './modules/profile/routes';
 import { smsRoutes } from './modules/sms/routes';
 import { syncRoutes } from './modules/sync/routes';
@@ -58,6 +59,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   await app.register(helpRoutes, { context: toHelpContext(context) });
   await app.register(locationRoutes, { context });
   await app.register(smsRoutes, { context });
+  await app.register(memoRoutes, { context });
   await app.register(healthRoutes, { context });
   return app;
 }

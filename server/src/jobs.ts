@@ -8,6 +8,7 @@ import {
   queueDoseReminders,
   queueMissedDoseAlerts,
 } from './modules/doses/reminders';
+import { queueMemoReminders } from './modules/memos/reminders';
 
 /** Each job is idempotent, so the next run finishes what a failed or killed one left. */
 type Job = (context: ServerContext, now: Timestamp) => Promise<void>;
@@ -17,6 +18,7 @@ export const JOBS: Record<string, Job> = {
   queueDoseReminders,
   queueMissedDoseAlerts,
   queueDoseCorrections,
+  queueMemoReminders,
 };
 
 // A job holds up to two connections, and the pool must have some left for requests.

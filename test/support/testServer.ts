@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { dropDatabase } from '@evenkeel/dev-server/databaseAdmin';
@@ -68,10 +68,15 @@ export async function createTestServer(adapterOverrides = {}) {
       for (const job of Object.values(JOBS)) await job(context, time);
       await this.sendDueTexts();
     },
+    async listStoredFiles() {
+      const entries = await readdir(storageDirectory, { recursive: true, withFileTypes: true });
+      return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+    },
     async reset() {
       await queryRows(`delete from users; delete from kits; delete from sms_messages;
         delete from sms_opt_outs; delete from rate_limits; delete from verification_codes`);
       await rm(storageDirectory, { recursive: true, force: true });
+      await mkdir(storageDirectory);
       adapters.clock.setNow(TEST_NOW);
       Object.assign(adapters.mailer, new FakeMailer());
       Object.assign(adapters.smsSender, new FakeSmsSender());

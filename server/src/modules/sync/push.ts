@@ -1,6 +1,7 @@
 import { validatePushedRows, type PushResponse, type PushTableName } from '@evenkeel/domain/sync';
 import type { ServerContext } from '../../context';
 import { replanUserDoses } from '../doses/planning';
+import { eraseDeletedMemoAudio } from '../memos/files';
 import { runUserTransaction } from './revisions';
 import { upsertLatestRows } from './upsert';
 
@@ -17,5 +18,6 @@ export async function pushRows(
       await replanUserDoses(transaction);
     return storedRows;
   });
+  if (tableName === 'memos') await eraseDeletedMemoAudio(context, userId);
   return { rejectedRows, supersededRows };
 }
