@@ -24,7 +24,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
     // victory-native ships untranspiled JSX.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(victory-native|uuid|'),
+      pattern.replace('(?!(', '(?!(victory|uuid|'),
     ),
   };
 }

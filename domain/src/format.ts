@@ -156,3 +156,8 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Rounded to one decimal: "2.3" or "2". */
+export function formatRate(value: number): string {
+  return formatNumber(Math.round(10 * value) / 10);
+}

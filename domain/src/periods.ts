@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  getLater,
   getTrailingDateRange,
   type DateRange,
   type LocalDate,
@@ -26,4 +27,25 @@ export function countDays({ startDate, endDate }: DateRange): number {
 
 export function listDates(range: DateRange): LocalDate[] {
   return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
+}
+
+/** The range of equal length that ends the day before `range` starts. */
+export function getPreviousRange(range: DateRange): DateRange {
+  return getTrailingDateRange(addDays(range.startDate, -1), countDays(range));
+}
+
+/** 7-day blocks that end on the range's last day, oldest first. The oldest can be shorter. */
+export function listWeeks(range: DateRange): DateRange[] {
+  const weeks: DateRange[] = [];
+  for (let { endDate } = range; endDate >= range.startDate; endDate = addDays(endDate, -7)) {
+    weeks.push({ startDate: getLater(addDays(endDate, -6), range.startDate), endDate });
+  }
+  return weeks.reverse();
+}
+
+/** The index of `date` in `listWeeks(range)`. It is negative for the blocks before the range. */
+export function getWeekIndex(range: DateRange, date: LocalDate): number {
+  return (
+    Math.ceil(countDays(range) / 7) - 1 - Math.floor(countDaysBetween(date, range.endDate) / 7)
+  );
 }

@@ -1,11 +1,15 @@
 const ReactNativeEnvironment = require(require('@react-native/jest-preset').testEnvironment);
 const { register } = require('tsx/cjs/api');
 
-/** Loads the servers outside Jest's sandbox, where `fetch` and module resolution are Node's own. */
-function loadServerFactories() {
+/** Loads the servers and Chromium outside Jest's sandbox, where `fetch` and module resolution are Node's own. */
+function loadNodeUtilities() {
   const unregister = register();
   try {
-    return { ...require('./testServer.ts'), ...require('./inMemoryServer.ts') };
+    return {
+      ...require('./testServer.ts'),
+      ...require('./inMemoryServer.ts'),
+      ...require('./pdf.ts'),
+    };
   } finally {
     unregister();
   }
@@ -14,6 +18,6 @@ function loadServerFactories() {
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.serverFactories = loadServerFactories();
+    this.global.nodeUtilities = loadNodeUtilities();
   }
 };

@@ -9,11 +9,11 @@ import { createTestPhone, openSignedInServices } from './testPhone';
 import { createTestUser } from './testUser';
 
 export function setUpRealServer() {
-  return setUpServer(globalThis.serverFactories.createTestServer);
+  return setUpServer(globalThis.nodeUtilities.createTestServer);
 }
 
 export function setUpInMemoryServer() {
-  return setUpServer(globalThis.serverFactories.createInMemoryServer);
+  return setUpServer(globalThis.nodeUtilities.createInMemoryServer);
 }
 
 export function renderApp(phone) {

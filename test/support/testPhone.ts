@@ -9,9 +9,8 @@ import { LibsqlConnection } from './libsqlConnection';
 /** The `PlatformAdapters` of one phone. Its storage outlives the app, so a test can restart it. */
 export function createTestPhone(server, overrides = {}) {
   const phone = {
-    ...new FakeDevice((url, options) => phone.fetch(url, options)),
+    ...new FakeDevice(server.clock, (url, options) => phone.fetch(url, options)),
     apiUrl: server.url,
-    clock: server.clock,
     timeZone: NEW_YORK,
     getDeviceTimeZone: () => phone.timeZone,
     generateId: randomUUID,

@@ -10,10 +10,11 @@ import { getDevApiUrl } from '../devApiUrl';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { DialogHost } from '../fakes/DialogHost';
-import { browserNetwork, browserSecureStore } from './browserAdapters';
+import { browserNetwork, browserSecureStore, connectBrowserSharing } from './browserAdapters';
+import { createBrowserAudioPlayer, createBrowserMicrophone } from './browserAudio';
 import './preview.css';
 
-const device = new FakeDevice();
+const device = new FakeDevice(systemClock, (url, options) => fetch(url, options));
 
 function showNativeScreen(description: string): void {
   void device.dialogs.chooseAction({
@@ -26,12 +27,12 @@ function showNativeScreen(description: string): void {
 device.links.onOpen = showNativeScreen;
 device.smsComposer.onOpen = showNativeScreen;
 device.location.permission = 'granted';
+device.pushGateway.permission = 'granted';
+connectBrowserSharing(device.sharing);
 
 const platform: PlatformAdapters = {
   ...device,
   apiUrl: getDevApiUrl(window.location.hostname),
-  fetch: (url, options) => fetch(url, options),
-  clock: systemClock,
   getDeviceTimeZone,
   generateId: () => crypto.randomUUID(),
   sqlite: createExpoSqlite(() => openDatabaseAsync(DATABASE_NAME)),
@@ -39,6 +40,8 @@ const platform: PlatformAdapters = {
   network: browserNetwork,
   lifecycle: nativeLifecycle,
   DateTimePicker: FakeDateTimePicker,
+  microphone: createBrowserMicrophone(device),
+  audioPlayer: createBrowserAudioPlayer(device),
   display: { ...device.display, loadFonts: expoDisplay.loadFonts },
 };
 

@@ -1,5 +1,6 @@
 import type { Network } from '@evenkeel/mobile/platform/network';
 import type { SecureStore } from '@evenkeel/mobile/platform/secureStore';
+import type { FakeSharing } from '../fakes/FakeSharing';
 
 export const browserSecureStore: SecureStore = {
   getSecret: async (name) => localStorage.getItem(name),
@@ -19,3 +20,22 @@ export const browserNetwork: Network = {
     return () => abortController.abort();
   },
 };
+
+/** A browser cannot print to a file, so the report opens in a tab and a ZIP is downloaded. */
+export function connectBrowserSharing(sharing: FakeSharing): void {
+  sharing.renderPdf = async (html) => {
+    const blob = new Blob(
+      [html, '<style>@media screen { body { width: 7.5in; margin: 0.5in auto; } }</style>'],
+      { type: 'text/html' },
+    );
+    window.open(URL.createObjectURL(blob));
+    return new Uint8Array(await blob.arrayBuffer());
+  };
+  sharing.onShare = ({ name, fileType, bytes }) => {
+    if (fileType === 'zip')
+      Object.assign(document.createElement('a'), {
+        download: name,
+        href: URL.createObjectURL(new Blob([bytes])),
+      }).click();
+  };
+}

@@ -7,6 +7,12 @@ import { FakeEventSource } from './FakeEventSource';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
 import { FakePushGateway } from './FakePushGateway';
+import type { PlatformAdapters } from '@evenkeel/mobile/platform/adapters';
+import type { Clock } from '@evenkeel/domain/time';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeFileStore } from './FakeFileStore';
+import { FakeMicrophone } from './FakeMicrophone';
+import { FakeSharing } from './FakeSharing';
 import { FakeSecureStore } from './FakeSecureStore';
 import { FakeSmsComposer } from './FakeSmsComposer';
 
@@ -28,4 +34,17 @@ export class FakeDevice {
     setAppearance: () => undefined,
     keepAwake: () => () => undefined,
   };
+  readonly audioPlayer = new FakeAudioPlayer();
+  readonly fileStore: FakeFileStore;
+  readonly sharing: FakeSharing;
+  readonly microphone: FakeMicrophone;
+
+  constructor(
+    readonly clock: Clock,
+    readonly fetch: PlatformAdapters['fetch'],
+  ) {
+    this.fileStore = new FakeFileStore(fetch);
+    this.sharing = new FakeSharing(this.fileStore);
+    this.microphone = new FakeMicrophone(clock, this.fileStore);
+  }
 }

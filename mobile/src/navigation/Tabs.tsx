@@ -10,6 +10,8 @@ import { useColors } from '../contexts/ThemeContext';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MedicationsScreen } from '../screens/medications/MedicationsScreen';
+import { useMemoNotificationLink } from '../hooks/useMemoNotificationLink';
+import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import type { TabParamList } from './routes';
 
@@ -31,6 +33,7 @@ function createTabOptions(focusedIcon: IconName, icon: IconName): BottomTabNavig
 export function Tabs(): ReactElement {
   const colors = useColors();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  useMemoNotificationLink();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -62,6 +65,11 @@ export function Tabs(): ReactElement {
         name="Medications"
         component={MedicationsScreen}
         options={createTabOptions('medkit', 'medkit-outline')}
+      />
+      <Tab.Screen
+        name="Trends"
+        component={TrendsScreen}
+        options={createTabOptions('bar-chart', 'bar-chart-outline')}
       />
       <Tab.Screen
         name="More"

@@ -7,6 +7,10 @@ import { DoseScreen } from '../screens/medications/DoseScreen';
 import { MedicationFormScreen } from '../screens/medications/MedicationFormScreen';
 import { MedicationScreen } from '../screens/medications/MedicationScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
+import { MemoScreen } from '../screens/memos/MemoScreen';
+import { MemosScreen } from '../screens/memos/MemosScreen';
+import { RecordMemoScreen } from '../screens/memos/RecordMemoScreen';
+import { ReportScreen } from '../screens/trends/ReportScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
@@ -54,6 +58,16 @@ export const mainScreens = (
       component={DoseHistoryScreen}
       options={{ title: 'Dose history' }}
     />
+
+    <Stack.Screen name="Memos" component={MemosScreen} options={{ title: 'Voice memos' }} />
+    <Stack.Screen
+      name="Memo"
+      component={MemoScreen}
+      getId={({ params }) => params.memoId}
+      options={{ title: 'Voice memo' }}
+    />
+    <Stack.Screen name="RecordMemo" component={RecordMemoScreen} options={{ title: 'New memo' }} />
+    <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Share report' }} />
 
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Reminders" component={RemindersScreen} />

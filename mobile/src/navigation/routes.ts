@@ -13,6 +13,7 @@ export type TabParamList = {
   Home: undefined;
   Diary: undefined;
   Medications: undefined;
+  Trends: undefined;
   More: undefined;
 };
 
@@ -39,6 +40,11 @@ type StackParamList = {
   MedicationForm: { medication?: MedicationHistory };
   Dose: { dose: Dose };
   DoseHistory: { medicationId?: string };
+
+  Memos: undefined;
+  Memo: { memoId: string };
+  RecordMemo: undefined;
+  Report: undefined;
 
   Settings: undefined;
   Reminders: undefined;

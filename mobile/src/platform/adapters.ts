@@ -9,6 +9,10 @@ import type { Links } from './links';
 import type { DateTimePickerProps } from './NativeDateTimePicker';
 import type { Network } from './network';
 import type { PushGateway } from './pushGateway';
+import type { AudioPlayer } from './audioPlayer';
+import type { FileStore } from './fileStore';
+import type { Microphone } from './microphone';
+import type { Sharing } from './sharing';
 import type { SecureStore } from './secureStore';
 import type { LocationProvider } from './location';
 import type { SmsComposer } from './smsComposer';
@@ -34,4 +38,8 @@ export interface PlatformAdapters {
   location: LocationProvider;
   smsComposer: SmsComposer;
   pushGateway: PushGateway;
+  fileStore: FileStore;
+  sharing: Sharing;
+  microphone: Microphone;
+  audioPlayer: AudioPlayer;
 }

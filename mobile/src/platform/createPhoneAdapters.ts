@@ -10,6 +10,10 @@ import { nativeLinks } from './links';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetInfoNetwork } from './network';
 import { expoPushGateway } from './pushGateway';
+import { expoAudioPlayer } from './audioPlayer';
+import { expoFileStore } from './fileStore';
+import { expoMicrophone } from './microphone';
+import { expoSharing } from './sharing';
 import { expoSecureStore } from './secureStore';
 import { expoLocation } from './location';
 import { expoSmsComposer } from './smsComposer';
@@ -35,5 +39,9 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     location: expoLocation,
     smsComposer: expoSmsComposer,
     pushGateway: expoPushGateway,
+    fileStore: expoFileStore,
+    sharing: expoSharing,
+    microphone: expoMicrophone,
+    audioPlayer: expoAudioPlayer,
   };
 }

@@ -1,6 +1,7 @@
 import { apiErrorSchema } from '@evenkeel/domain/apiErrors';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlatformAdapters } from '../platform/adapters';
+import type { Endpoint } from '../platform/fileStore';
 import { ApiError, NetworkError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -16,11 +17,6 @@ export interface ApiClient {
   ): Promise<Result>;
   /** The URL and headers for a transfer that native code performs. */
   getEndpoint(path: string): Endpoint;
-}
-
-export interface Endpoint {
-  url: string;
-  headers: Record<string, string>;
 }
 
 export function createApiClient({

@@ -18,6 +18,7 @@ const KIND_OPTIONS: Option<DiaryEventKind | null>[] = [
   { value: 'symptom', label: 'Symptoms' },
   { value: 'side_effect', label: 'Side effects' },
   { value: 'dose', label: 'Doses' },
+  { value: 'memo', label: 'Memos' },
   { value: 'help', label: 'Help requests' },
 ];
 

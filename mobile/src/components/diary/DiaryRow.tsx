@@ -20,6 +20,8 @@ export function DiaryRow({ event }: DiaryRowProps): ReactElement {
         return navigation.navigate('Seizure', { seizureId: event.id });
       case 'dose':
         return navigation.navigate('Dose', { dose: event.dose });
+      case 'memo':
+        return navigation.navigate('Memo', { memoId: event.id });
       case 'help':
         return navigation.navigate('HelpStatus', { requestId: event.id });
       case 'symptom':

@@ -19,6 +19,7 @@ import { SeverityField } from '../forms/SeverityField';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { DurationField } from './DurationField';
+import { MemoLinkField } from './MemoLinkField';
 import { SeizureTypeField } from './SeizureTypeField';
 
 interface SeizureFormProps {
@@ -128,6 +129,7 @@ export function SeizureForm({ data, timerStartedAt }: SeizureFormProps): ReactEl
             placeholder="Anything you want to remember"
             multiline
           />
+          <MemoLinkField control={control} />
         </Card>
       </ExpandableSection>
     </FormScreen>

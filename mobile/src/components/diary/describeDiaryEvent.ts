@@ -5,6 +5,7 @@ import { getSeverityLabel } from '@evenkeel/domain/severity';
 import type { DiaryEvent } from '../../services/diary/diaryEvents';
 import { summarizeHelpRequest } from '../emergency/describeHelp';
 import { describeDose } from '../doses/describeDose';
+import { describeMemo } from '../memos/describeMemo';
 import type { RowContent } from '../common/ListRow';
 
 export function describeDiaryEvent(event: DiaryEvent): RowContent {
@@ -25,6 +26,8 @@ export function describeDiaryEvent(event: DiaryEvent): RowContent {
     }
     case 'dose':
       return describeDose(event.dose);
+    case 'memo':
+      return describeMemo(event.memo);
     case 'help':
       return {
         icon: 'hand-left-outline',

@@ -30,6 +30,7 @@ export function QuickAdd(): ReactElement {
       icon: 'warning-outline',
       onPress: () => navigation.navigate('Effect', { kind: 'side_effect' }),
     },
+    { label: 'Memo', icon: 'mic-outline', onPress: () => navigation.navigate('RecordMemo') },
   ];
   return (
     <View style={styles.grid}>

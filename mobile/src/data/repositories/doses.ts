@@ -72,6 +72,13 @@ export function listAsNeededDoses(db: QueryExecutor, range: TimeRange): Promise<
   );
 }
 
+export function listSkippedDoses(db: QueryExecutor, range: TimeRange): Promise<Dose[]> {
+  return selectMarkedDoses(
+    db,
+    and(matchTimeRange(doseEvents.scheduledAt, range), eq(doseEvents.status, 'skipped')),
+  );
+}
+
 /** Paged by the scheduled time. The `id` of such a dose only identifies it in a list. */
 export function listUnmarkedDoses(
   db: QueryExecutor,

@@ -14,6 +14,9 @@ import {
   type RowFields,
 } from '../syncedRows';
 
+// A seizure can be pulled before its type.
+export const SEIZURE_TYPE_LABEL = sql<string>`coalesce(${seizureTypes.label}, 'Seizure')`;
+
 function selectSeizures(
   db: QueryExecutor,
   condition: SQL | undefined,
@@ -21,15 +24,13 @@ function selectSeizures(
 ): Promise<LabeledSeizure[]> {
   const { id, startedAt, durationSec, typeId, severity, triggers, notes, seizureCount, fromSleep } =
     seizures;
-  // A seizure can be pulled before its type.
-  const typeLabel = sql<string>`coalesce(${seizureTypes.label}, 'Seizure')`;
   return db
     .select({
       id,
       startedAt,
       durationSec,
       typeId,
-      typeLabel,
+      typeLabel: SEIZURE_TYPE_LABEL,
       severity,
       triggers,
       notes,

@@ -34,6 +34,14 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigate('FirstAid')}
         />
       </ListGroup>
+      <ListGroup title="Your records">
+        <ListRow icon="mic-outline" title="Voice memos" onPress={() => navigate('Memos')} />
+        <ListRow
+          icon="document-text-outline"
+          title="Report for your doctor"
+          onPress={() => navigate('Report')}
+        />
+      </ListGroup>
       <ListGroup title="App">
         <ListRow icon="settings-outline" title="Settings" onPress={() => navigate('Settings')} />
       </ListGroup>

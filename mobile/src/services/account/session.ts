@@ -20,6 +20,8 @@ export async function clearPhone({
   await database.erase();
   await platform.secureStore.deleteSecret('sessionToken');
   await platform.pushGateway.clearNotifications();
+  platform.fileStore.clearDirectory('memos');
+  platform.fileStore.clearDirectory('exports');
   await deviceStore.saveState({ appearance });
 }
 

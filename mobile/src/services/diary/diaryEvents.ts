@@ -2,6 +2,7 @@ import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
 import type { Caregiver } from '@evenkeel/domain/caregivers';
 import type { HelpRequest } from '@evenkeel/domain/helpRequests';
 import type { Dose } from '@evenkeel/domain/doseEvents';
+import type { Memo } from '@evenkeel/domain/memos';
 import type { Period } from '@evenkeel/domain/periods';
 import type { LabeledSeizure } from '@evenkeel/domain/seizures';
 import type { PageKey } from '../../data/paging';
@@ -11,6 +12,7 @@ export type DiaryEvent = PageKey &
     | { kind: 'seizure'; seizure: LabeledSeizure }
     | { kind: EffectKind; entry: LabeledEffectEntry }
     | { kind: 'dose'; dose: Dose }
+    | { kind: 'memo'; memo: Memo }
     | { kind: 'help'; request: HelpRequest; caregivers: Caregiver[] }
   );
 

@@ -14,6 +14,7 @@ import { listCaregivers } from '../../data/repositories/caregivers';
 import { listHelpRequests } from '../../data/repositories/helpRequests';
 import type { Dose } from '@evenkeel/domain/doseEvents';
 import { listMarkedDoses, listMissedDoses } from '../../data/repositories/doses';
+import { listMemos } from '../../data/repositories/memos';
 import { listSeizures } from '../../data/repositories/seizures';
 import type { DiaryEvent, DiaryEventKind } from './diaryEvents';
 
@@ -60,6 +61,13 @@ const DIARY_SOURCES: DiarySource[] = [
   },
   createEffectSource('symptom'),
   createEffectSource('side_effect'),
+  {
+    kind: 'memo',
+    async listEvents(db, query) {
+      const memos = await listMemos(db, query);
+      return memos.map((memo) => ({ kind: 'memo', id: memo.id, time: memo.createdAt, memo }));
+    },
+  },
   {
     kind: 'help',
     async listEvents(db, query) {

@@ -86,6 +86,7 @@ export async function loadSeizureForm(
       fromSleep: seizure?.fromSleep ?? false,
       symptoms: { labels: symptoms.map(({ label }) => label), draft: '' },
       rescueMedicationIds,
+      memoId: seizure?.memoId ?? '',
       notes: seizure?.notes ?? '',
     },
   };
@@ -108,7 +109,7 @@ export async function saveSeizureForm(
     triggers: listSelectedLabels(values.triggers, data.triggerOptions),
     seizureCount: toNumber(values.seizureCount),
     fromSleep: values.fromSleep,
-    memoId: data.seizure?.memoId ?? null,
+    memoId: values.memoId || null,
     notes: values.notes,
   };
   await saveSeizure(transaction, seizure);

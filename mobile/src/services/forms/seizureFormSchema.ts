@@ -39,6 +39,8 @@ export interface SeizureFormValues {
   fromSleep: boolean;
   symptoms: LabelSelection;
   rescueMedicationIds: string[];
+  /** Empty for no link. */
+  memoId: string;
   notes: string;
 }
 
@@ -75,6 +77,7 @@ export function createSeizureFormSchema(
       fromSleep: z.boolean(),
       symptoms: labelSelectionSchema,
       rescueMedicationIds: z.array(z.string()),
+      memoId: z.string(),
       notes: notesSchema,
     })
     .refine((values) => values.typeId !== NEW_TYPE_ID || values.newTypeLabel !== '', {

@@ -18,6 +18,8 @@ export interface SyncService {
   store: StoreApi<SyncState>;
   /** Resolves to whether the sync succeeded. A failure is retried with backoff. */
   requestSync(): Promise<boolean>;
+  /** Calls `listener` after each successful sync. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
   /** Commits the user's edit on the phone, and starts a sync without waiting for it. */
   saveChanges<Result>(
     mutation: (transaction: WriteTransaction) => Promise<Result>,
@@ -31,6 +33,8 @@ export function createSyncService(context: ServiceContext): SyncService {
     lastSyncedAt: null,
     pulledRowCount: 0,
   }));
+
+  const listeners = new Set<() => void>();
 
   async function exchangeChanges(): Promise<void> {
     await pushProfileChanges(context);
@@ -51,6 +55,7 @@ export function createSyncService(context: ServiceContext): SyncService {
     try {
       await exchangeChanges();
       store.setState({ hasFailed: false, lastSyncedAt: platform.clock.getNow() });
+      listeners.forEach((listener) => listener());
     } catch (error) {
       store.setState({ hasFailed: true });
       throw error;
@@ -60,6 +65,10 @@ export function createSyncService(context: ServiceContext): SyncService {
   return {
     store,
     requestSync,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     async saveChanges(mutation) {
       const result = await database.write(mutation);
       void requestSync();
