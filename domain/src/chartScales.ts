@@ -16,3 +16,10 @@ export function getLabelIndexes(itemCount: number, maxCount: number): number[] {
   const step = Math.ceil(itemCount / maxCount);
   return Array.from({ length: Math.ceil(itemCount / step) }, (_, index) => index * step);
 }
+
+/** Three ticks whose ends are the multiples of 10 around the values. */
+export function getValueTicks(minValue: number, maxValue: number): number[] {
+  const top = Math.max(10, 10 * Math.ceil(maxValue / 10));
+  const bottom = Math.min(top - 10, 10 * Math.floor(minValue / 10));
+  return [bottom, (bottom + top) / 2, top];
+}

@@ -23,3 +23,9 @@ export function concatBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   }
   return bytes;
 }
+
+export function splitBytes(bytes: Uint8Array, maxLength: number): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / maxLength) }, (_, index) =>
+    bytes.subarray(index * maxLength, (index + 1) * maxLength),
+  );
+}

@@ -16,6 +16,7 @@ import { healthRoutes } from './modules/health/routes';
 import { helpRoutes, locationRoutes } from './modules/help/routes';
 import { memoRoutes } from './modules/memos/routes';
 import { profileRoutes } from './modules/profile/routes';
+import { hubRoutes, sleepRoutes } from './modules/sleep/routes';
 import { smsRoutes } from './modules/sms/routes';
 import { syncRoutes } from './modules/sync/routes';
 
@@ -60,6 +61,8 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   await app.register(locationRoutes, { context });
   await app.register(smsRoutes, { context });
   await app.register(memoRoutes, { context });
+  await app.register(sleepRoutes, { context });
+  await app.register(hubRoutes, { context });
   await app.register(healthRoutes, { context });
   return app;
 }

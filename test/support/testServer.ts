@@ -12,6 +12,7 @@ import { closeServerContext, createServerContext } from '@evenkeel/server/contex
 import { migrateDatabase } from '@evenkeel/server/db/migrate';
 import { JOBS } from '@evenkeel/server/jobs';
 import { createLogger } from '@evenkeel/server/logger';
+import { generateKitSecrets, storeKit } from '@evenkeel/server/modules/sleep/kits';
 import { startSmsDispatcher } from '@evenkeel/server/modules/sms/dispatcher';
 import { TEST_NOW, WEBHOOK_SECRET } from './builders';
 import { createTestDatabase } from './testDatabase';
@@ -71,6 +72,11 @@ export async function createTestServer(adapterOverrides = {}) {
     async listStoredFiles() {
       const entries = await readdir(storageDirectory, { recursive: true, withFileTypes: true });
       return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+    },
+    async issueKit() {
+      const kit = generateKitSecrets();
+      await storeKit(context.db, kit, adapters.clock.getNow());
+      return kit;
     },
     async reset() {
       await queryRows(`delete from users; delete from kits; delete from sms_messages;
