@@ -8,6 +8,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { ReactElement } from 'react';
 import { getDevApiUrl } from '../devApiUrl';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { createDemoBluetooth } from '../fakes/FakeBluetooth';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { DialogHost } from '../fakes/DialogHost';
 import { browserNetwork, browserSecureStore, connectBrowserSharing } from './browserAdapters';
@@ -40,6 +41,7 @@ const platform: PlatformAdapters = {
   network: browserNetwork,
   lifecycle: nativeLifecycle,
   DateTimePicker: FakeDateTimePicker,
+  bluetooth: createDemoBluetooth(systemClock, getDeviceTimeZone()),
   microphone: createBrowserMicrophone(device),
   audioPlayer: createBrowserAudioPlayer(device),
   display: { ...device.display, loadFonts: expoDisplay.loadFonts },

@@ -2,6 +2,7 @@ import type { Display } from '@evenkeel/mobile/platform/display';
 import type { Haptics } from '@evenkeel/mobile/platform/haptics';
 import type { AppStateStatus } from 'react-native';
 import { FakeAccessibility } from './FakeAccessibility';
+import { FakeBluetooth } from './FakeBluetooth';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeEventSource } from './FakeEventSource';
 import { FakeLinks } from './FakeLinks';
@@ -34,6 +35,7 @@ export class FakeDevice {
     setAppearance: () => undefined,
     keepAwake: () => () => undefined,
   };
+  readonly bluetooth = new FakeBluetooth();
   readonly audioPlayer = new FakeAudioPlayer();
   readonly fileStore: FakeFileStore;
   readonly sharing: FakeSharing;

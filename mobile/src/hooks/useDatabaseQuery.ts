@@ -40,7 +40,7 @@ export function useDatabaseSnapshot<Data>(
 }
 
 export interface PagedQueryState<Item> extends QueryState<Item[]> {
-  loadNextPage(): void;
+  loadNextPage?(): void;
 }
 
 export function usePagedQuery<Item>(

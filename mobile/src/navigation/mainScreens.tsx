@@ -11,6 +11,9 @@ import { MemoScreen } from '../screens/memos/MemoScreen';
 import { MemosScreen } from '../screens/memos/MemosScreen';
 import { RecordMemoScreen } from '../screens/memos/RecordMemoScreen';
 import { ReportScreen } from '../screens/trends/ReportScreen';
+import { PairRingScreen } from '../screens/sleep/PairRingScreen';
+import { SleepDetailScreen } from '../screens/sleep/SleepDetailScreen';
+import { SleepScreen } from '../screens/sleep/SleepScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
@@ -68,6 +71,14 @@ export const mainScreens = (
     />
     <Stack.Screen name="RecordMemo" component={RecordMemoScreen} options={{ title: 'New memo' }} />
     <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Share report' }} />
+
+    <Stack.Screen name="Sleep" component={SleepScreen} />
+    <Stack.Screen
+      name="SleepDetail"
+      component={SleepDetailScreen}
+      options={({ route }) => ({ title: route.params.title })}
+    />
+    <Stack.Screen name="PairRing" component={PairRingScreen} options={{ title: 'Sleep kit' }} />
 
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Reminders" component={RemindersScreen} />

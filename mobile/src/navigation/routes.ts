@@ -46,6 +46,10 @@ type StackParamList = {
   RecordMemo: undefined;
   Report: undefined;
 
+  Sleep: undefined;
+  SleepDetail: { sessionId: string; title: string };
+  PairRing: undefined;
+
   Settings: undefined;
   Reminders: undefined;
   Profile: undefined;

@@ -13,6 +13,7 @@ import type { AudioPlayer } from './audioPlayer';
 import type { FileStore } from './fileStore';
 import type { Microphone } from './microphone';
 import type { Sharing } from './sharing';
+import type { Bluetooth } from './bluetooth';
 import type { SecureStore } from './secureStore';
 import type { LocationProvider } from './location';
 import type { SmsComposer } from './smsComposer';
@@ -42,4 +43,5 @@ export interface PlatformAdapters {
   sharing: Sharing;
   microphone: Microphone;
   audioPlayer: AudioPlayer;
+  bluetooth: Bluetooth;
 }

@@ -14,6 +14,7 @@ import { expoAudioPlayer } from './audioPlayer';
 import { expoFileStore } from './fileStore';
 import { expoMicrophone } from './microphone';
 import { expoSharing } from './sharing';
+import { blePlxBluetooth } from './bluetooth';
 import { expoSecureStore } from './secureStore';
 import { expoLocation } from './location';
 import { expoSmsComposer } from './smsComposer';
@@ -43,5 +44,6 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     sharing: expoSharing,
     microphone: expoMicrophone,
     audioPlayer: expoAudioPlayer,
+    bluetooth: blePlxBluetooth,
   };
 }

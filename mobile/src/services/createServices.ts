@@ -1,6 +1,8 @@
 import type { PlatformAdapters } from '../platform/adapters';
 import { createHelpService, type HelpService } from './help/helpService';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
+import { createLiveAudio, type LiveAudio } from './ring/liveAudio';
+import { createRingService, type RingService } from './ring/ringService';
 import { createServiceContext, type ServiceContext } from './serviceContext';
 import { createSyncService, type SyncService } from './sync/syncService';
 
@@ -8,6 +10,8 @@ export interface Services extends ServiceContext {
   sync: SyncService;
   help: HelpService;
   reminders: ReminderService;
+  ring: RingService;
+  liveAudio: LiveAudio;
 }
 
 export async function createServices(
@@ -21,5 +25,7 @@ export async function createServices(
     sync,
     help: createHelpService(context),
     reminders: createReminderService(context, sync),
+    ring: createRingService(context, sync),
+    liveAudio: createLiveAudio(context),
   };
 }

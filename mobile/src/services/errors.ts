@@ -26,6 +26,8 @@ const MESSAGES_BY_API_CODE: Record<string, string> = {
   invalid_code: 'Wrong or expired code. Check it, or ask for a new one.',
   rate_limited: 'That was tried too many times. Please wait a while, then try again.',
   mail_unavailable: "We couldn't send the email. Check the address and try again.",
+  invalid_activation_code:
+    "That code isn't valid, or another account has used it. Check the card in your kit.",
   unauthorized: 'Please sign in again.',
   opted_out: 'That number replied STOP. Texting START to Evenkeel from it turns texts back on.',
   sms_cap_reached: `Today's limit of ${DAILY_SMS_CAP} texts has been reached. Please try again tomorrow.`,

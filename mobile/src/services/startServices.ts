@@ -8,7 +8,7 @@ const HELP_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Connects the services to the events that drive them, until `services.signal` aborts. */
 export function startServices(services: Services): void {
-  const { platform, database, networkStore, sync, help, reminders, signal } = services;
+  const { platform, database, networkStore, sync, help, reminders, ring, signal } = services;
 
   function contactServer(): void {
     help.retryPendingActions();
@@ -18,6 +18,7 @@ export function startServices(services: Services): void {
   function handleForeground(): void {
     void help.location.refreshPermission().finally(contactServer);
     void reminders.rescheduleReminders();
+    void ring.syncRing({ canPrompt: false });
   }
 
   function handleNetworkChange(isOnline: boolean): void {

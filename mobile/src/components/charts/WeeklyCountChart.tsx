@@ -7,7 +7,7 @@ import { VictoryBar, VictoryLine } from 'victory-native';
 import type { ColorName } from '../../constants/colors';
 import { useColors } from '../../contexts/ThemeContext';
 import { Chart, CHART_FONT } from './Chart';
-import { createWeekAxis } from './createWeekAxis';
+import { createDateAxis } from './createDateAxis';
 
 interface WeeklyCountChartProps {
   label: string;
@@ -35,7 +35,12 @@ export function WeeklyCountChart({
   const barWidth = (BAR_WIDTH_SHARE * useWindowDimensions().width) / weeks.length;
   const yTicks = getCountTicks(Math.max(...counts, ...averages));
   return (
-    <Chart label={label} height={height} xAxis={createWeekAxis(weeks)} yTicks={yTicks}>
+    <Chart
+      label={label}
+      height={height}
+      xAxis={createDateAxis(weeks.map(({ startDate }) => startDate))}
+      yTicks={yTicks}
+    >
       <VictoryBar
         data={markers.map(({ weekIndex, number }) => ({
           x: weekIndex,

@@ -7,6 +7,9 @@ import { Divider } from './Divider';
 import { QueryView } from './QueryView';
 import { SectionHeader } from './SectionHeader';
 
+// Enough to fill the tallest phone.
+const INITIAL_ROW_COUNT = 15;
+
 interface PagedListProps<Item> {
   query: PagedQueryState<Item>;
   /** Neighboring items with the same title share a card. */
@@ -57,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
-      testID="paged-list"
+      initialNumToRender={INITIAL_ROW_COUNT}
       data={items}
       renderItem={renderItem}
       onEndReached={query.loadNextPage}

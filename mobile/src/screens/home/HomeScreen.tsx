@@ -9,6 +9,7 @@ import { DoseChecklist } from '../../components/doses/DoseChecklist';
 import { HelpButton } from '../../components/emergency/HelpButton';
 import { OpenHelpNotice } from '../../components/emergency/OpenHelpNotice';
 import { TextingNotices } from '../../components/home/TextingNotices';
+import { LastNightCard } from '../../components/home/LastNightCard';
 import { QuickAdd } from '../../components/home/QuickAdd';
 import { SeizureFreeCard } from '../../components/home/SeizureFreeCard';
 import { TimerDrafts } from '../../components/home/TimerDrafts';
@@ -22,7 +23,7 @@ function getGreeting(time: LocalTime): string {
 }
 
 export function HomeScreen(): ReactElement {
-  const { displayName, timeZone } = useProfile();
+  const { displayName, timeZone, premium } = useProfile();
   const today = useToday();
   const greeting = useClock((now) => getGreeting(toLocalTime(now, timeZone)));
   useTimeZonePrompt();
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
       <QuickAdd />
       <TextingNotices />
       <DoseChecklist />
+      {premium && <LastNightCard />}
     </Screen>
   );
 }

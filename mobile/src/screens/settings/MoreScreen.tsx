@@ -35,6 +35,12 @@ export function MoreScreen(): ReactElement {
         />
       </ListGroup>
       <ListGroup title="Your records">
+        <ListRow
+          icon="bed-outline"
+          title="Sleep"
+          detail={profile.premium ? undefined : 'With the sleep kit'}
+          onPress={() => navigate(profile.premium ? 'Sleep' : 'PairRing')}
+        />
         <ListRow icon="mic-outline" title="Voice memos" onPress={() => navigate('Memos')} />
         <ListRow
           icon="document-text-outline"
@@ -44,6 +50,13 @@ export function MoreScreen(): ReactElement {
       </ListGroup>
       <ListGroup title="App">
         <ListRow icon="settings-outline" title="Settings" onPress={() => navigate('Settings')} />
+        {profile.supportContact && (
+          <ListRow
+            icon="chatbubbles-outline"
+            title="Technical support"
+            detail={profile.supportContact}
+          />
+        )}
       </ListGroup>
     </Screen>
   );

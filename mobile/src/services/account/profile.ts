@@ -62,3 +62,10 @@ export function getSuggestedTimeZone({ getDeviceTimeZone, clock }: PlatformAdapt
   );
   return usZone?.timeZone ?? deviceTimeZone;
 }
+
+export async function activateKit(services: Services, code: string): Promise<void> {
+  await applyServerProfile(
+    services,
+    await services.api.sendRequest<Profile>('POST', '/premium/activate', { code }),
+  );
+}

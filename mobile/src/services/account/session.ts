@@ -12,8 +12,10 @@ export async function clearPhone({
   api,
   database,
   deviceStore,
+  liveAudio,
   platform,
 }: Services): Promise<void> {
+  liveAudio.stopListening();
   const { appearance } = deviceStore.getState();
   api.session.setState({ token: null });
   deviceStore.setState({ ...DEFAULT_DEVICE_STATE, appearance });

@@ -30,6 +30,8 @@ import { listEffectEntries } from '../../data/repositories/effectEntries';
 import { listMedications } from '../../data/repositories/medications';
 import { listReportMemos } from '../../data/repositories/memos';
 import { listSeizures } from '../../data/repositories/seizures';
+import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
+import { listSleepSummaries } from '../../data/repositories/sleepSessions';
 import { loadPeriodSummary } from '../trends/periodSummary';
 
 /** A medication as it stood at the end of the period. */
@@ -49,6 +51,7 @@ export interface ReportData extends Pick<Profile, 'displayName' | 'timeZone'> {
   asNeededDoses: Dose[];
   untakenDoses: Dose[];
   memos: Memo[];
+  sleepSessions: SleepSummary[];
 }
 
 export async function loadReportData(
@@ -88,5 +91,6 @@ export async function loadReportData(
       ...(await listSkippedDoses(db, timeRange)),
     ],
     memos: await listReportMemos(db),
+    sleepSessions: await listSleepSummaries(db, query),
   };
 }

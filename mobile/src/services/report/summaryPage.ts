@@ -1,5 +1,8 @@
 import { formatAdherence } from '@evenkeel/domain/adherence';
-import { WELLNESS_DISCLAIMER } from '@evenkeel/domain/disclaimer';
+import { sumBy } from '@evenkeel/domain/collections';
+import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
+import { formatSleepDuration } from '@evenkeel/domain/sleepText';
+import { RING_DISCLAIMER, WELLNESS_DISCLAIMER } from '@evenkeel/domain/disclaimer';
 import {
   formatCount,
   formatDate,
@@ -98,6 +101,26 @@ function renderShortList(title: string, items: string[], maxCount: number): Html
   </section>`;
 }
 
+function renderSleepSummary({ sleepSessions }: ReportData): Html {
+  const nights = sleepSessions.filter(({ score }) => score !== null);
+  if (nights.length === 0) return html``;
+  const getAverage = (getValue: (night: SleepSummary) => number): number =>
+    sumBy(nights, getValue) / nights.length;
+  const averageSec = getAverage(({ validSec }) => validSec);
+  const averages = [
+    formatSleepDuration(averageSec),
+    `score ${Math.round(getAverage(({ score }) => score ?? 0))}`,
+    `oxygen ${formatRate(getAverage(({ avgSpo2 }) => avgSpo2))}%`,
+    `${formatRate((3600 * getAverage(({ dipCount }) => dipCount)) / averageSec)} oxygen dips an hour`,
+  ];
+  const lowestSpo2 = Math.min(...nights.map(({ minSpo2 }) => minSpo2));
+  return html`<h2>Sleep <small>${RING_DISCLAIMER}</small></h2>
+    <p>
+      Average of ${formatCount(nights.length, 'scored night')}: ${averages.join(', ')}. Lowest
+      oxygen: ${lowestSpo2}%.
+    </p>`;
+}
+
 export function renderSummaryPage(data: ReportData): Html {
   const { displayName, timeZone, createdAt, summary, medications, memos } = data;
   const sideEffects = summary.sideEffects.map(
@@ -137,6 +160,7 @@ export function renderSummaryPage(data: ReportData): Html {
       ${renderShortList('Leading side effects', sideEffects, MAX_SIDE_EFFECT_COUNT)}
       ${renderShortList('Questions for the doctor', questions, MAX_QUESTION_COUNT)}
     </div>
+    ${renderSleepSummary(data)}
     <p class="disclaimer muted">
       Self-reported; created ${formatDate(toLocalDate(createdAt, timeZone))}. A cluster counts as
       all its seizures. "Missed" means not marked within an hour. ${WELLNESS_DISCLAIMER}

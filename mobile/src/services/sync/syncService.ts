@@ -43,8 +43,8 @@ export function createSyncService(context: ServiceContext): SyncService {
     if (profile) await applyServerProfile(context, profile);
 
     let pulledRowCount = 0;
-    await pullChangedRows(context, cursors, async (_tableName, { rows }) => {
-      pulledRowCount += rows.length;
+    await pullChangedRows(context, cursors, (rowCount) => {
+      pulledRowCount += rowCount;
       store.setState({ pulledRowCount });
     });
     if (deviceStore.getState().isRestoring) await deviceStore.saveState({ isRestoring: false });

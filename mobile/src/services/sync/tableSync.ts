@@ -4,7 +4,6 @@ import {
   type PushResponse,
   type PushTableName,
   type SyncStatus,
-  type SyncTableName,
 } from '@evenkeel/domain/sync';
 import type { SyncedRow } from '@evenkeel/domain/fields';
 import {
@@ -15,6 +14,7 @@ import {
   listTablesToPush,
   saveSyncCursor,
 } from '../../data/syncQueries';
+import { mergeSleepSessions } from '../../data/repositories/sleepRecordings';
 import { ApiError } from '../errors';
 import type { ServiceContext } from '../serviceContext';
 
@@ -57,7 +57,7 @@ export async function pushPendingRows(context: ServiceContext): Promise<void> {
 export async function pullChangedRows(
   { api, database }: ServiceContext,
   serverCursors: SyncStatus['cursors'],
-  onBatchStored: (tableName: SyncTableName, response: PullResponse) => Promise<void>,
+  onBatchStored: (rowCount: number) => void,
 ): Promise<void> {
   const localCursors = await database.read(getSyncCursors);
   for (const table of SYNC_TABLE_NAMES) {
@@ -70,11 +70,12 @@ export async function pullChangedRows(
         { table, since },
         BATCH_TIMEOUT_MS,
       );
-      await database.write(async ({ db }) => {
-        await applyServerRows(db, table, response.rows);
-        await saveSyncCursor(db, table, response.cursor);
+      await database.write(async (transaction) => {
+        await applyServerRows(transaction.db, table, response.rows);
+        await saveSyncCursor(transaction.db, table, response.cursor);
+        if (table === 'sleepSessions' && !response.hasMore) await mergeSleepSessions(transaction);
       });
-      await onBatchStored(table, response);
+      onBatchStored(response.rows.length);
       since = response.cursor;
       hasMore = response.hasMore;
     }
