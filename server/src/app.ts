@@ -10,6 +10,7 @@ import {
 import { MINUTE_MS } from '@evenkeel/domain/time';
 import { toHelpContext, type ServerContext } from './context';
 import { createNotFoundError, handleError } from './http/errors';
+import { accountRoutes } from './modules/account/routes';
 import { authRoutes } from './modules/auth/routes';
 import { caregiverRoutes } from './modules/caregivers/routes';
 import { healthRoutes } from './modules/health/routes';
@@ -63,6 +64,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   await app.register(memoRoutes, { context });
   await app.register(sleepRoutes, { context });
   await app.register(hubRoutes, { context });
+  await app.register(accountRoutes, { context });
   await app.register(healthRoutes, { context });
   return app;
 }

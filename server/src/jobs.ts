@@ -2,6 +2,8 @@ import type { Timestamp } from '@evenkeel/domain/time';
 import { parseCronItems, run } from 'graphile-worker';
 import type { ServerContext } from './context';
 import { createWorkerLogger } from './logger';
+import { eraseDeletedAccounts } from './modules/account/deletion';
+import { eraseExpiredData } from './modules/account/retention';
 import { extendDosePlans } from './modules/doses/planning';
 import {
   queueDoseCorrections,
@@ -19,6 +21,8 @@ export const JOBS: Record<string, Job> = {
   queueMissedDoseAlerts,
   queueDoseCorrections,
   queueMemoReminders,
+  eraseExpiredData,
+  eraseDeletedAccounts,
 };
 
 // A job holds up to two connections, and the pool must have some left for requests.

@@ -357,6 +357,7 @@ CREATE INDEX "kits_user_id_index" ON "kits" USING btree ("user_id");--> statemen
 CREATE INDEX "rings_user_id_revision_index" ON "rings" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sleep_sessions_user_id_revision_index" ON "sleep_sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sms_messages_urgent_available_at_index" ON "sms_messages" USING btree ("urgent","available_at") WHERE "sms_messages"."status" = 'pending';--> statement-breakpoint
-CREATE INDEX "sms_messages_created_at_index" ON "sms_messages" USING btree ("created_at") WHERE "sms_messages"."kind" = 'missed_dose_alert';--> statement-breakpoint
+CREATE INDEX "sms_messages_created_at_index" ON "sms_messages" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "sms_messages_with_body_index" ON "sms_messages" USING btree ("created_at") WHERE "sms_messages"."body" <> '';--> statement-breakpoint
 CREATE INDEX "sms_messages_user_id_index" ON "sms_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sms_messages_recipient_index" ON "sms_messages" USING btree ("recipient");

@@ -65,9 +65,10 @@ export const smsMessages = pgTable(
     index()
       .on(table.urgent, table.availableAt)
       .where(sql`${table.status} = 'pending'`),
-    index()
+    index().on(table.createdAt),
+    index('sms_messages_with_body_index')
       .on(table.createdAt)
-      .where(sql`${table.kind} = 'missed_dose_alert'`),
+      .where(sql`${table.body} <> ''`),
     index().on(table.userId),
     index().on(table.recipient),
   ],

@@ -12,7 +12,7 @@ export type ClaimedSms = {
   recipient: string;
   body: string;
   attemptCount: number;
-  /** The text has expired, or its recipient has opted out. */
+  /** The text has expired, its account is deleted, or its recipient has opted out. */
   isSuppressed: boolean;
 };
 
@@ -34,7 +34,9 @@ export async function claimSmsBatch(
     set available_at = ${addMilliseconds(now, SMS_LEASE_MS)}, attempt_count = attempt_count + 1
     where id = any(array(select id from claimed))
     returning id::float8, recipient, body, attempt_count as "attemptCount",
-      expires_at <= ${now} or (kind <> 'consent_reply'
+      expires_at <= ${now}
+      or coalesce((select deleted_at is not null from users where users.id = user_id), false)
+      or (kind <> 'consent_reply'
         and exists (select from sms_opt_outs where phone = recipient)) as "isSuppressed"`);
   return rows;
 }
