@@ -6,6 +6,7 @@ import { Toast } from './components/common/Toast';
 import { DARK_COLORS } from './constants/colors';
 import { AppProviders } from './contexts/AppProviders';
 import { useStartup } from './hooks/useStartup';
+import { PrivacyOverlays } from './navigation/PrivacyOverlays';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformAdapters } from './platform/adapters';
 import { FailureScreen } from './screens/emergency/FailureScreen';
@@ -19,7 +20,9 @@ function AppContent({ platform }: AppProps): ReactElement | null {
   if (!services) return null;
   return (
     <AppProviders services={services}>
-      <RootNavigator />
+      <PrivacyOverlays>
+        <RootNavigator />
+      </PrivacyOverlays>
       <Toast />
     </AppProviders>
   );

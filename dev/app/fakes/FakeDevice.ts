@@ -2,6 +2,7 @@ import type { Display } from '@evenkeel/mobile/platform/display';
 import type { Haptics } from '@evenkeel/mobile/platform/haptics';
 import type { AppStateStatus } from 'react-native';
 import { FakeAccessibility } from './FakeAccessibility';
+import { FakeAuthenticator } from './FakeAuthenticator';
 import { FakeBluetooth } from './FakeBluetooth';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeEventSource } from './FakeEventSource';
@@ -35,6 +36,7 @@ export class FakeDevice {
     setAppearance: () => undefined,
     keepAwake: () => () => undefined,
   };
+  readonly authenticator = new FakeAuthenticator();
   readonly bluetooth = new FakeBluetooth();
   readonly audioPlayer = new FakeAudioPlayer();
   readonly fileStore: FakeFileStore;

@@ -31,6 +31,10 @@ export class FakeFileStore implements FileStore {
     return `${directory}/${name}`;
   }
 
+  hasFile(file: LocalFile): boolean {
+    return this.files.has(this.getUri(file));
+  }
+
   listFileNames(directory: FileDirectory): string[] {
     return [...this.files.keys()]
       .filter((uri) => uri.startsWith(`${directory}/`))

@@ -9,9 +9,8 @@ import {
 import { parseRingTime, type RingTime } from '@evenkeel/domain/ringRecording';
 import { addMilliseconds, type Clock } from '@evenkeel/domain/time';
 import type { BluetoothConnection, ByteChannel } from '@evenkeel/mobile/platform/bluetooth';
-import type { RingFile } from './ringFiles';
+import { SIMULATED_SERIAL_NUMBER, type RingFile } from './ringFiles';
 
-export const SIMULATED_SERIAL_NUMBER = '20082C1234';
 const BLOCK_LENGTH = 512;
 const DEVICE_INFO_LENGTH = 512;
 const ACKNOWLEDGEMENT = new Uint8Array(4);

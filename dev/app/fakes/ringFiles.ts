@@ -4,6 +4,7 @@ import {
   type RingTime,
 } from '@evenkeel/domain/ringRecording';
 
+export const SIMULATED_SERIAL_NUMBER = '20082C1234';
 const INTERVAL_SEC = 4;
 const DIP_RECORD_COUNT = 5;
 

@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext';
 import {
   clearRejections,
-  countUnsyncedRows,
   listRejectedRows,
   type RejectedRow,
   type UnsyncedCounts,
 } from '../data/syncQueries';
 import { NetworkError } from '../services/errors';
 import type { SyncState } from '../services/sync/syncService';
+import { countUnsyncedEntries } from '../services/sync/unsyncedEntries';
 import { useAction, type Action } from './useAction';
 import { useDatabaseQuery, type QueryState } from './useDatabaseQuery';
 
@@ -20,10 +20,10 @@ interface SyncOverview extends SyncState {
 }
 
 export function useSyncOverview(): SyncOverview {
-  const { sync, networkStore } = useServices();
+  const { sync, networkStore, platform } = useServices();
   const { data: unsynced = { totalCount: 0, rejectedCount: 0 } } = useDatabaseQuery(
     ['unsyncedCounts'],
-    countUnsyncedRows,
+    (db) => countUnsyncedEntries(db, platform.fileStore),
   );
   return { ...useStore(sync.store), ...useStore(networkStore), unsynced };
 }

@@ -1,14 +1,18 @@
 import { formatTimeZone } from '@evenkeel/domain/regions';
 import { haveSameOffsets } from '@evenkeel/domain/time';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext';
 import { getSuggestedTimeZone } from '../services/account/profile';
 import { useDeviceState } from './useDeviceState';
 import { useProfile, useUpdateProfile } from './useProfile';
 
 /** Asks once when the phone's zone differs from the profile's. It never switches by itself. */
-export function useTimeZonePrompt(isEnabled = true): void {
-  const { platform } = useServices();
+export function useTimeZonePrompt(): void {
+  const { appLock, platform } = useServices();
+  const isLocked = useStore(appLock.store, (state) => state.isLocked);
+  const isEnabled = useIsFocused() && !isLocked;
   const { timeZone } = useProfile();
   const updateProfile = useUpdateProfile();
   const [promptedTimeZone, setPromptedTimeZone] = useDeviceState('promptedTimeZone');

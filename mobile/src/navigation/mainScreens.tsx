@@ -14,6 +14,11 @@ import { ReportScreen } from '../screens/trends/ReportScreen';
 import { PairRingScreen } from '../screens/sleep/PairRingScreen';
 import { SleepDetailScreen } from '../screens/sleep/SleepDetailScreen';
 import { SleepScreen } from '../screens/sleep/SleepScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { ExportScreen } from '../screens/settings/ExportScreen';
+import { NameScreen } from '../screens/settings/NameScreen';
+import { NamesScreen } from '../screens/settings/NamesScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
@@ -88,5 +93,14 @@ export const mainScreens = (
       component={SyncStatusScreen}
       options={{ title: 'Sync status' }}
     />
+    <Stack.Screen name="Names" component={NamesScreen} options={{ title: 'Types and symptoms' }} />
+    <Stack.Screen name="Name" component={NameScreen} options={{ title: 'Edit name' }} />
+    <Stack.Screen name="Export" component={ExportScreen} options={{ title: 'Export all data' }} />
+    <Stack.Screen
+      name="DeleteAccount"
+      component={DeleteAccountScreen}
+      options={{ title: 'Delete account' }}
+    />
+    <Stack.Screen name="About" component={AboutScreen} options={{ title: 'About Evenkeel' }} />
   </>
 );

@@ -6,6 +6,7 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CustomName } from '../data/repositories/customNames';
 import type { ProfileBasics } from '../services/account/profile';
 import type { EffectFormSource } from '../services/forms/effectForm';
 
@@ -54,6 +55,13 @@ type StackParamList = {
   Reminders: undefined;
   Profile: undefined;
   SyncStatus: undefined;
+  Names: undefined;
+  Name: { name: CustomName };
+  Export: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Lock: undefined;
+  UnlockCode: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -14,6 +14,7 @@ import type { FileStore } from './fileStore';
 import type { Microphone } from './microphone';
 import type { Sharing } from './sharing';
 import type { Bluetooth } from './bluetooth';
+import type { Authenticator } from './authenticator';
 import type { SecureStore } from './secureStore';
 import type { LocationProvider } from './location';
 import type { SmsComposer } from './smsComposer';
@@ -44,4 +45,5 @@ export interface PlatformAdapters {
   microphone: Microphone;
   audioPlayer: AudioPlayer;
   bluetooth: Bluetooth;
+  authenticator: Authenticator;
 }

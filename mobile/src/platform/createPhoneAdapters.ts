@@ -15,6 +15,7 @@ import { expoFileStore } from './fileStore';
 import { expoMicrophone } from './microphone';
 import { expoSharing } from './sharing';
 import { blePlxBluetooth } from './bluetooth';
+import { expoAuthenticator } from './authenticator';
 import { expoSecureStore } from './secureStore';
 import { expoLocation } from './location';
 import { expoSmsComposer } from './smsComposer';
@@ -45,5 +46,6 @@ export function createPhoneAdapters(apiUrl: string): PlatformAdapters {
     microphone: expoMicrophone,
     audioPlayer: expoAudioPlayer,
     bluetooth: blePlxBluetooth,
+    authenticator: expoAuthenticator,
   };
 }

@@ -18,6 +18,7 @@ export interface Endpoint {
 
 export interface FileStore {
   getUri(file: LocalFile): string;
+  hasFile(file: LocalFile): boolean;
   listFileNames(directory: FileDirectory): string[];
   /** Moves a file that another adapter has produced. */
   importFile(sourceUri: string, file: LocalFile): Promise<void>;
@@ -63,6 +64,7 @@ async function runTransfer<Result>(
 
 export const expoFileStore: FileStore = {
   getUri: (file) => toExpoFile(file).uri,
+  hasFile: (file) => toExpoFile(file).exists,
   listFileNames: (directory) =>
     openDirectory(directory)
       .list()

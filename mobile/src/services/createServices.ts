@@ -1,5 +1,7 @@
 import type { PlatformAdapters } from '../platform/adapters';
+import type { BackgroundTask } from './backgroundTask';
 import { createHelpService, type HelpService } from './help/helpService';
+import { createMemoFileTask } from './memos/memoFiles';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
 import { createLiveAudio, type LiveAudio } from './ring/liveAudio';
 import { createRingService, type RingService } from './ring/ringService';
@@ -10,6 +12,7 @@ export interface Services extends ServiceContext {
   sync: SyncService;
   help: HelpService;
   reminders: ReminderService;
+  memoFiles: BackgroundTask;
   ring: RingService;
   liveAudio: LiveAudio;
 }
@@ -25,6 +28,7 @@ export async function createServices(
     sync,
     help: createHelpService(context),
     reminders: createReminderService(context, sync),
+    memoFiles: createMemoFileTask(context, sync),
     ring: createRingService(context, sync),
     liveAudio: createLiveAudio(context),
   };

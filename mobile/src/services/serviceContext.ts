@@ -3,6 +3,7 @@ import { openLocalDatabase, type LocalDatabase } from '../data/database';
 import type { PlatformAdapters } from '../platform/adapters';
 import { loadDeviceStore, type DeviceStore } from '../stores/deviceStore';
 import { createToastStore, type ToastStore } from '../stores/toastStore';
+import { createAppLock, type AppLock } from './account/appLock';
 import { createApiClient, type ApiClient } from './apiClient';
 
 /** What every service is built from. */
@@ -10,6 +11,7 @@ export interface ServiceContext {
   platform: PlatformAdapters;
   database: LocalDatabase;
   api: ApiClient;
+  appLock: AppLock;
   deviceStore: DeviceStore;
   toastStore: ToastStore;
   networkStore: StoreApi<{ isOnline: boolean }>;
@@ -35,6 +37,7 @@ export async function createServiceContext(
     database,
     api,
     deviceStore,
+    appLock: createAppLock(platform, deviceStore),
     toastStore: createToastStore(),
     networkStore,
     signal,

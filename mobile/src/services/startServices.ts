@@ -1,6 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
 import type { Services } from './createServices';
-import { createMemoFileTask } from './memos/memoFiles';
 
 // Picks up replies by text and edits from another phone while the app stays open.
 const IDLE_SYNC_INTERVAL_MS = MINUTE_MS;
@@ -34,10 +33,11 @@ export function startServices(services: Services): void {
   ];
   const subscriptions = [
     database.subscribe(reminders.reconcileReminders),
-    sync.subscribe(createMemoFileTask(services, sync).requestRun),
+    sync.subscribe(services.memoFiles.requestRun),
     platform.pushGateway.subscribe(reminders.handleResponse),
     platform.network.subscribe(handleNetworkChange),
     platform.lifecycle.subscribe((state) => {
+      services.appLock.handleAppState(state);
       if (state === 'active') handleForeground();
     }),
   ];

@@ -36,6 +36,7 @@ export interface DeviceState {
   notificationPermission: PermissionStatus;
   /** The zone of this phone that the user has already been asked about. */
   promptedTimeZone: string | null;
+  isAppLockEnabled: boolean;
   appearance: AppearanceSetting;
   diaryFilter: DiaryFilter;
   /** At most one is running. A second seizure can be timed before the first is logged. */
@@ -51,6 +52,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   pendingHelpActions: [],
   notificationPermission: 'undetermined',
   promptedTimeZone: null,
+  isAppLockEnabled: false,
   appearance: 'dark',
   diaryFilter: { kind: null, period: null },
   seizureTimers: [],

@@ -1,6 +1,6 @@
 import type { Memo } from '@evenkeel/domain/memos';
 import type { Timestamp } from '@evenkeel/domain/time';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import type { QueryExecutor, WriteTransaction } from '../database';
 import { matchPage, type PageQuery } from '../paging';
 import { memos, seizures } from '../schema/diary';
@@ -29,15 +29,17 @@ export function listReportMemos(db: QueryExecutor): Promise<Memo[]> {
     .orderBy(memos.createdAt);
 }
 
-export interface MemoUploadState {
-  id: string;
-  remotePath: string | null;
-  isPending: boolean;
+export async function listMemoIds(db: QueryExecutor, condition?: SQL): Promise<string[]> {
+  const rows = await db
+    .select({ id: memos.id })
+    .from(memos)
+    .where(and(isNotDeleted(memos), condition));
+  return rows.map(({ id }) => id);
 }
 
-export function listMemoUploadStates(db: QueryExecutor): Promise<MemoUploadState[]> {
-  const { id, remotePath, isPending } = memos;
-  return db.select({ id, remotePath, isPending }).from(memos).where(isNotDeleted(memos));
+/** The memos whose row is on the server and whose audio is not. */
+export function listMemoIdsWithoutAudio(db: QueryExecutor): Promise<string[]> {
+  return listMemoIds(db, and(isNull(memos.remotePath), eq(memos.isPending, false)));
 }
 
 export async function deleteMemo(transaction: WriteTransaction, id: string): Promise<void> {

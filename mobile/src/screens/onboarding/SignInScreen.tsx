@@ -13,12 +13,16 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { requestSignInCode } from '../../services/account/session';
+import { Button } from '../../components/common/Button';
+import { useAction } from '../../hooks/useAction';
+import { requestSignInCode, signOut } from '../../services/account/session';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const services = useServices();
   const [profile] = useDeviceState('profile');
   const form = useValidatedForm(codeRequestSchema, { email: profile?.email ?? '' });
+
+  const signOutAction = useAction(() => signOut(services));
 
   async function sendCode({ email }: { email: string }): Promise<void> {
     await requestSignInCode(services, email);
@@ -53,6 +57,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           {submitButton}
         </Card>
         <EmergencyActions />
+        <Button variant="plain" label="Clear this phone" onPress={signOutAction.run} />
       </Screen>
     );
   }

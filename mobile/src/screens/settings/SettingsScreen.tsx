@@ -6,6 +6,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { toOptions } from '../../components/forms/toOptions';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
@@ -23,6 +24,8 @@ export function SettingsScreen({
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const [appearance, setAppearance] = useDeviceState('appearance');
+  const [isAppLockEnabled] = useDeviceState('isAppLockEnabled');
+  const lockAction = useAction(services.appLock.setEnabled);
   const signOutAction = useAction(() => signOut(services));
   return (
     <Screen>
@@ -56,10 +59,38 @@ export function SettingsScreen({
         />
       </Card>
       <ListGroup title="Your data">
+        <SwitchRow
+          icon="lock-closed-outline"
+          title="App lock"
+          detail="Help still works while locked"
+          value={isAppLockEnabled}
+          onChange={lockAction.run}
+        />
+        <ListRow
+          icon="pricetags-outline"
+          title="Seizure types and symptoms"
+          onPress={() => navigate('Names')}
+        />
         <ListRow icon="sync-outline" title="Sync status" onPress={() => navigate('SyncStatus')} />
+        <ListRow
+          icon="archive-outline"
+          title="Export all data"
+          onPress={() => navigate('Export')}
+        />
       </ListGroup>
       <ListGroup title="Account">
+        <ListRow
+          icon="information-circle-outline"
+          title="Disclaimer and credits"
+          onPress={() => navigate('About')}
+        />
         <ListRow icon="log-out-outline" title="Sign out" onPress={signOutAction.run} />
+        <ListRow
+          icon="trash-outline"
+          iconColor="negative"
+          title="Delete account"
+          onPress={() => navigate('DeleteAccount')}
+        />
       </ListGroup>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { Credentials } from '@evenkeel/domain/auth';
 import { formatCount } from '@evenkeel/domain/format';
 import type { SyncStatus } from '@evenkeel/domain/sync';
-import { countUnsyncedRows } from '../../data/syncQueries';
+import { countUnsyncedEntries } from '../sync/unsyncedEntries';
 import { DEFAULT_DEVICE_STATE } from '../../stores/deviceStore';
 import { createApiClient, type ApiClient } from '../apiClient';
 import type { Services } from '../createServices';
@@ -28,8 +28,8 @@ export async function clearPhone({
 }
 
 /** Null when the server has everything. */
-async function describeUnsyncedEntries({ database }: Services): Promise<string | null> {
-  const { totalCount } = await database.read(countUnsyncedRows);
+async function describeUnsyncedEntries({ database, platform }: Services): Promise<string | null> {
+  const { totalCount } = await database.read((db) => countUnsyncedEntries(db, platform.fileStore));
   if (totalCount === 0) return null;
   return `${formatCount(totalCount, 'entry has', 'entries have')} not synced yet and will be lost.`;
 }
@@ -77,6 +77,7 @@ export async function signIn(services: Services, email: string, code: string): P
   if (profile) await applyServerProfile(services, profile);
   await platform.secureStore.setSecret('sessionToken', token);
   api.session.setState({ token });
+  services.appLock.store.setState({ isLocked: false });
   void sync.requestSync();
 }
 

@@ -21,7 +21,12 @@ export interface HelpLocation {
   startSharing(requestId: string): void;
 }
 
-export function createHelpLocation({ platform, api, signal }: ServiceContext): HelpLocation {
+export function createHelpLocation({
+  platform,
+  api,
+  appLock,
+  signal,
+}: ServiceContext): HelpLocation {
   const { location, clock } = platform;
   const store = createStore<{ permission: PermissionStatus | null }>(() => ({ permission: null }));
   const isPermitted = (): boolean => store.getState().permission === 'granted';
@@ -61,7 +66,7 @@ export function createHelpLocation({ platform, api, signal }: ServiceContext): H
     getRecentPosition,
     refreshPermission: async () => store.setState({ permission: await location.getPermission() }),
     requestPermission: async () =>
-      store.setState({ permission: await location.requestPermission() }),
+      store.setState({ permission: await appLock.runPrompt(() => location.requestPermission()) }),
     startSharing(requestId) {
       // With location services off there is no position, and the page says that it is waiting.
       if (isPermitted()) sharePositions(requestId).catch(() => undefined);

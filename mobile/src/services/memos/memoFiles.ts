@@ -1,6 +1,7 @@
 import type { Memo } from '@evenkeel/domain/memos';
-import { listMemoUploadStates } from '../../data/repositories/memos';
-import type { LocalFile } from '../../platform/fileStore';
+import type { QueryExecutor } from '../../data/database';
+import { listMemoIds, listMemoIdsWithoutAudio } from '../../data/repositories/memos';
+import type { FileStore, LocalFile } from '../../platform/fileStore';
 import { createBackgroundTask, type BackgroundTask } from '../backgroundTask';
 import { NetworkError, UserFacingError } from '../errors';
 import type { ServiceContext } from '../serviceContext';
@@ -17,7 +18,7 @@ export async function ensureMemoFile(
 ): Promise<LocalFile> {
   const { fileStore } = platform;
   const file = getMemoFile(memo.id);
-  if (fileStore.listFileNames('memos').includes(file.name)) return file;
+  if (fileStore.hasFile(file)) return file;
   if (!memo.remotePath)
     throw new UserFacingError("The phone that recorded this memo hasn't uploaded it yet.");
   try {
@@ -28,6 +29,21 @@ export async function ensureMemoFile(
   return file;
 }
 
+export async function listPendingUploadIds(
+  db: QueryExecutor,
+  fileStore: FileStore,
+): Promise<string[]> {
+  return (await listMemoIdsWithoutAudio(db)).filter((id) => fileStore.hasFile(getMemoFile(id)));
+}
+
+/** A memo's file is added inside its transaction, so a read sees both the row and the file, or neither. */
+async function removeOrphanedFiles(db: QueryExecutor, fileStore: FileStore): Promise<void> {
+  const expectedNames = new Set((await listMemoIds(db)).map((id) => getMemoFile(id).name));
+  for (const name of fileStore.listFileNames('memos')) {
+    if (!expectedNames.has(name)) fileStore.deleteFile({ directory: 'memos', name });
+  }
+}
+
 /** Uploads the audio of synced memos until `remotePath` is set, and removes that of deleted memos. */
 export function createMemoFileTask(
   { api, database, platform, signal }: ServiceContext,
@@ -35,23 +51,12 @@ export function createMemoFileTask(
 ): BackgroundTask {
   const { fileStore } = platform;
   return createBackgroundTask(async () => {
-    // A memo's file is added inside its transaction, so this read sees both or neither.
-    const { memos, fileNames } = await database.read(async (db) => ({
-      memos: await listMemoUploadStates(db),
-      fileNames: fileStore.listFileNames('memos'),
-    }));
-    const memosByFileName = new Map(memos.map((memo) => [getMemoFile(memo.id).name, memo]));
+    await database.read((db) => removeOrphanedFiles(db, fileStore));
     const statuses: number[] = [];
-    for (const name of fileNames) {
-      const memo = memosByFileName.get(name);
-      if (!memo) fileStore.deleteFile({ directory: 'memos', name });
-      else if (!memo.remotePath && !memo.isPending)
-        statuses.push(
-          await fileStore.uploadFile(
-            getMemoFile(memo.id),
-            api.getEndpoint(`/memos/${memo.id}/file`),
-          ),
-        );
+    for (const id of await database.read((db) => listPendingUploadIds(db, fileStore))) {
+      statuses.push(
+        await fileStore.uploadFile(getMemoFile(id), api.getEndpoint(`/memos/${id}/file`)),
+      );
     }
     if (statuses.includes(200)) await sync.requestSync();
     if (statuses.some((status) => status !== 200))

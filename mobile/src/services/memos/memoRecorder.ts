@@ -27,7 +27,10 @@ export interface MemoRecorder {
 }
 
 /** Records one memo. */
-export function createMemoRecorder({ platform, sync }: Services, timeZone: string): MemoRecorder {
+export function createMemoRecorder(
+  { appLock, platform, sync }: Services,
+  timeZone: string,
+): MemoRecorder {
   const { microphone, lifecycle, fileStore, clock } = platform;
   const memoId = platform.generateId();
   const store = createStore<RecorderState>(() => ({ phase: 'starting', durationSec: 0 }));
@@ -108,8 +111,8 @@ export function createMemoRecorder({ platform, sync }: Services, timeZone: strin
     async startRecording() {
       store.setState({ phase: 'starting' });
       try {
-        if ((await microphone.requestPermission()) !== 'granted')
-          return store.setState({ phase: 'denied' });
+        const permission = await appLock.runPrompt(() => microphone.requestPermission());
+        if (permission !== 'granted') return store.setState({ phase: 'denied' });
         if (isClosed) return;
         recording = await microphone.startRecording();
         stopMonitoring = startMonitoring(recording);

@@ -35,7 +35,7 @@ export function createReminderService(context: ServiceContext, sync: SyncService
     const knownPermission = deviceStore.getState().notificationPermission;
     if (knownPermission === 'undetermined' && !isNeeded) return false;
     const answer = await (knownPermission === 'undetermined'
-      ? pushGateway.requestPermission()
+      ? context.appLock.runPrompt(() => pushGateway.requestPermission())
       : pushGateway.getPermission());
     const permission = answer === 'granted' ? 'granted' : 'denied';
     const notificationsDenied = permission === 'denied';

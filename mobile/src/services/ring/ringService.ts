@@ -32,7 +32,8 @@ export function createRingService(context: ServiceContext, sync: SyncService): R
     problem: null,
   }));
   const radioMutex = new Mutex();
-  const requestAccess = (): Promise<BluetoothAccess> => bluetooth.requestAccess();
+  const requestAccess = (): Promise<BluetoothAccess> =>
+    context.appLock.runPrompt(() => bluetooth.requestAccess());
 
   async function syncPairedRing(canPrompt: boolean): Promise<RingProblem | null> {
     const { profile } = deviceStore.getState();

@@ -1,0 +1,66 @@
+import { getElapsedMs, SECOND_MS, type Timestamp } from '@evenkeel/domain/time';
+import type { AppStateStatus } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PlatformAdapters } from '../../platform/adapters';
+import type { DeviceStore } from '../../stores/deviceStore';
+import { UserFacingError } from '../errors';
+
+/** An absence longer than this is not just a prompt. */
+const MAX_PROMPT_DURATION_MS = 30 * SECOND_MS;
+
+export interface AppLock {
+  store: StoreApi<{ isLocked: boolean; isCovered: boolean }>;
+  handleAppState(state: AppStateStatus): void;
+  /** Wraps a system prompt, which Android reports as leaving the app, so that it does not lock. */
+  runPrompt<Result>(showPrompt: () => Promise<Result>): Promise<Result>;
+  unlockApp(): Promise<void>;
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export function createAppLock(
+  { authenticator, clock }: PlatformAdapters,
+  deviceStore: DeviceStore,
+): AppLock {
+  const store = createStore(() => ({
+    isLocked: deviceStore.getState().isAppLockEnabled,
+    isCovered: false,
+  }));
+  let openPromptCount = 0;
+  let leftAt: Timestamp | null = null;
+
+  async function runPrompt<Result>(showPrompt: () => Promise<Result>): Promise<Result> {
+    openPromptCount++;
+    return showPrompt().finally(() => openPromptCount--);
+  }
+
+  /** A phone without a lock cannot tell its owner from anyone else, so it lets the owner in. */
+  async function verifyOwner(): Promise<boolean> {
+    const isOwner =
+      !(await authenticator.hasDeviceLock()) ||
+      (await runPrompt(() => authenticator.authenticateOwner()));
+    if (isOwner) leftAt = null;
+    return isOwner;
+  }
+
+  return {
+    store,
+    runPrompt,
+    handleAppState(state) {
+      const hasLeft = state === 'background' && openPromptCount === 0;
+      const wasAwayTooLong =
+        leftAt !== null && getElapsedMs(leftAt, clock.getNow()) > MAX_PROMPT_DURATION_MS;
+      leftAt = state === 'background' ? clock.getNow() : null;
+      if (deviceStore.getState().isAppLockEnabled && (hasLeft || wasAwayTooLong))
+        store.setState({ isLocked: true });
+      store.setState({ isCovered: state !== 'active' && openPromptCount === 0 });
+    },
+    async unlockApp() {
+      if (await verifyOwner()) store.setState({ isLocked: false });
+    },
+    async setEnabled(isAppLockEnabled) {
+      if (isAppLockEnabled && !(await authenticator.hasDeviceLock()))
+        throw new UserFacingError("Set a passcode in your phone's settings first.");
+      if (await verifyOwner()) await deviceStore.saveState({ isAppLockEnabled });
+    },
+  };
+}
