@@ -9,7 +9,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -23,7 +23,11 @@ export async function runAdminQuery(
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
     connectionTimeoutMillis: 5000,
   });
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `PostgreSQL at ${client.host}:${client.port} did not accept a connection (${error.message || error.code}). Start it, or set DATABASE_URL.`,
+    );
+  });
   try {
     return await client.query(statement, params);
   } finally {
