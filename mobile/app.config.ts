@@ -26,5 +26,6 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
     })),
   };
-  return { ...config, ios: { ...config.ios, privacyManifests }, extra: { apiUrl } };
+  const infoPlist = { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } };
+  return { ...config, ios: { ...config.ios, infoPlist, privacyManifests }, extra: { apiUrl } };
 }

@@ -25,7 +25,7 @@ interface ChartProps {
 }
 
 export const CHART_FONT = { fontFamily: FONTS.regular, fontSize: 12 };
-const PADDING = { top: 20, right: 16, bottom: 26, left: 40 };
+const PADDING = { top: 20, right: 16, bottom: 26, left: 42 };
 /** The margin, border and padding of a card, on both sides. */
 const CARD_INSET = 2 * (2 * SPACING.lg + 1);
 
@@ -42,7 +42,7 @@ export function Chart({
   const width = useWindowDimensions().width - CARD_INSET;
   const axisStyle = {
     axis: { stroke: 'none' },
-    tickLabels: { ...CHART_FONT, fill: colors.textMuted, padding: 6 },
+    tickLabels: { ...CHART_FONT, fill: colors.textMuted, padding: 8 },
   };
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>

@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 3 },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -9,6 +9,7 @@ import {
   type SeizureFormValues,
 } from '../../services/forms/seizureFormSchema';
 import { Card } from '../common/Card';
+import { ListGroup } from '../common/ListGroup';
 import { Notice } from '../common/Notice';
 import { DateTimeField } from '../forms/DateTimeField';
 import { ExpandableSection } from '../forms/ExpandableSection';
@@ -97,8 +98,10 @@ export function SeizureForm({ data, timerStartedAt }: SeizureFormProps): ReactEl
             keyboardType="number-pad"
             selectTextOnFocus
           />
-          <SwitchField control={control} name="fromSleep" title="Started from sleep" />
         </Card>
+        <ListGroup>
+          <SwitchField control={control} name="fromSleep" title="Started from sleep" />
+        </ListGroup>
         <Card>
           <LabelSelectionField
             control={control}

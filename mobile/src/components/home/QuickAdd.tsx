@@ -42,7 +42,7 @@ export function QuickAdd(): ReactElement {
           style={[styles.tile, { backgroundColor, flexBasis }]}
         >
           <Icon name={icon} color="onBrand" size={24} />
-          <AppText variant="label" color="onBrand" isCentered>
+          <AppText variant="label" color="onBrand" isCentered style={styles.label}>
             {label}
           </AppText>
         </Touchable>
@@ -53,6 +53,7 @@ export function QuickAdd(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  label: { fontSize: 13 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

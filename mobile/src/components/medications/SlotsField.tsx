@@ -3,7 +3,11 @@ import { MAX_SLOT_COUNT } from '@evenkeel/domain/medications';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { addSlot, formatTypedDailyTotal } from '../../services/forms/medicationForm';
+import {
+  addSlot,
+  formatQuantityNoun,
+  formatTypedDailyTotal,
+} from '../../services/forms/medicationForm';
 import type { MedicationFormValues, SlotValues } from '../../services/forms/medicationFormSchema';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
@@ -21,7 +25,7 @@ export function SlotsField({ control }: SlotsFieldProps): ReactElement {
     field: { value: slots, onChange },
     fieldState,
   } = useController({ control, name: 'slots' });
-  const [strength, unit] = useWatch({ control, name: ['strength', 'unit'] });
+  const [strength, unit, doseForm] = useWatch({ control, name: ['strength', 'unit', 'form'] });
 
   function changeSlot(id: string, changes: Partial<SlotValues>): void {
     onChange(slots.map((slot) => (slot.id === id ? { ...slot, ...changes } : slot)));
@@ -49,7 +53,7 @@ export function SlotsField({ control }: SlotsFieldProps): ReactElement {
             <View style={styles.quantity}>
               <Input
                 label={`Quantity at ${formatLocalTime(time)}`}
-                suffix="×"
+                suffix={formatQuantityNoun(quantity, doseForm)}
                 keyboardType="decimal-pad"
                 selectTextOnFocus
                 value={quantity}
@@ -57,7 +61,7 @@ export function SlotsField({ control }: SlotsFieldProps): ReactElement {
               />
             </View>
             <IconButton
-              icon="close"
+              icon="trash-outline"
               color="textMuted"
               label={`Remove ${formatLocalTime(time)}`}
               disabled={slots.length === 1}

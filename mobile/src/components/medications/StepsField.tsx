@@ -3,7 +3,7 @@ import { addDays, getLater } from '@evenkeel/domain/time';
 import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useToday } from '../../hooks/useClock';
-import { formatTypedDailyTotal } from '../../services/forms/medicationForm';
+import { formatQuantityNoun, formatTypedDailyTotal } from '../../services/forms/medicationForm';
 import {
   getStepSlots,
   type MedicationFormValues,
@@ -29,9 +29,9 @@ export function StepsField({ control }: StepsFieldProps): ReactElement {
     field: { value: steps, onChange },
   } = useController({ control, name: 'steps' });
   const { errors } = useFormState({ control, name: 'steps' });
-  const [slots, strength, unit, startDate] = useWatch({
+  const [slots, strength, unit, doseForm, startDate] = useWatch({
     control,
-    name: ['slots', 'strength', 'unit', 'startDate'],
+    name: ['slots', 'strength', 'unit', 'form', 'startDate'],
   });
 
   function addStep(): void {
@@ -77,12 +77,12 @@ export function StepsField({ control }: StepsFieldProps): ReactElement {
               onChangeText={(text) => changeStep({ strength: text })}
             />
           </DateTimeInputs>
-          <Columns minWidth={136}>
+          <Columns minWidth={180}>
             {stepSlots.map(({ id, time, quantity }) => (
               <Input
                 key={id}
                 label={`${title} quantity at ${formatLocalTime(time)}`}
-                suffix={`× at ${formatLocalTime(time)}`}
+                suffix={`${formatQuantityNoun(quantity, doseForm)} at ${formatLocalTime(time)}`}
                 keyboardType="decimal-pad"
                 selectTextOnFocus
                 value={quantity}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/common/Card';
+import { ListGroup } from '../../components/common/ListGroup';
 import { ExpandableSection } from '../../components/forms/ExpandableSection';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SegmentedField } from '../../components/forms/SegmentedField';
@@ -64,8 +65,10 @@ export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): 
         <>
           <Card>
             <SlotsField control={control} />
-            <SwitchField control={control} name="smsReminder" title="Remind me by text" />
           </Card>
+          <ListGroup>
+            <SwitchField control={control} name="smsReminder" title="Remind me by text" />
+          </ListGroup>
           <ExpandableSection
             title="More options"
             detail="Days, start and end, planned dose changes"

@@ -61,7 +61,7 @@ export function MedicationsScreen(): ReactElement {
                 <ListRow
                   icon="calendar-outline"
                   title="Dose history"
-                  detail="Calendar, adherence and corrections"
+                  detail="Calendar and adherence"
                   onPress={() => navigate('DoseHistory', {})}
                 />
               </ListGroup>

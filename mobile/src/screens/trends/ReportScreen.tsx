@@ -20,10 +20,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { shareReport } from '../../services/report/shareReport';
 
 const PERIOD_PRESETS = [
-  { value: 30, label: 'Last 30 days' },
-  { value: 91, label: 'Last 3 months' },
-  { value: 182, label: 'Last 6 months' },
-  { value: 365, label: 'Last year' },
+  { value: 30, label: '30 days' },
+  { value: 91, label: '3 months' },
+  { value: 182, label: '6 months' },
+  { value: 365, label: '1 year' },
 ];
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactElement {

@@ -103,6 +103,12 @@ function toDoseSlots(slots: SlotValues[]): DoseSlot[] {
     .filter((slot) => slot.unitsPerDose > 0);
 }
 
+/** The word after a typed quantity: "pill", "pills", "dose" or "doses". */
+export function formatQuantityNoun(quantity: string, form: string): string {
+  const noun = form === 'pill' ? 'pill' : 'dose';
+  return parseTypedNumber(quantity) === 1 ? noun : `${noun}s`;
+}
+
 /** "1,250 mg a day", or undefined while any of the typed values is not a number. */
 export function formatTypedDailyTotal(
   strength: string,
