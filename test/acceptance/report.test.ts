@@ -50,7 +50,7 @@ beforeEach(async () => {
   phone.sharing.renderPdf = async (html) => new Uint8Array(await printHtmlToPdf(html));
   await openTab('More');
   await pressText('Report for your doctor');
-  await pressLabel('Last 30 days');
+  await pressLabel('30 days');
 });
 
 function waitForSharedFile() {
