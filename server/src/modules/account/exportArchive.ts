@@ -9,6 +9,9 @@ import { findProfileRow } from '../profile/queries';
 import { encodeCsv, encodeJson } from './exportFormats';
 import { EXPORT_TABLES, readExportBatches } from './exportTables';
 
+// The fastest level, because deflating runs on the event loop.
+const DEFLATE_OPTIONS = { level: 1 } as const;
+
 interface ArchiveFile {
   entry: ZipDeflate | ZipPassThrough;
   content: AsyncIterable<string | Buffer>;
@@ -41,14 +44,16 @@ async function* listArchiveFiles(
   const namesById = await loadNamesById(db, userId);
   for (const table of EXPORT_TABLES) {
     yield {
-      entry: new ZipDeflate(`json/${table.name}.json`),
+      entry: new ZipDeflate(`json/${table.name}.json`, DEFLATE_OPTIONS),
       content: encodeJson(readExportBatches(db, userId, table)),
     };
+    // Packed samples exceed the size of a spreadsheet cell.
+    const { samples, ...columns } = table.columns;
     yield {
-      entry: new ZipDeflate(`csv/${table.name}.csv`),
+      entry: new ZipDeflate(`csv/${table.name}.csv`, DEFLATE_OPTIONS),
       content: encodeCsv(
-        readExportBatches(db, userId, table),
-        Object.keys(table.columns),
+        readExportBatches(db, userId, { ...table, columns }),
+        Object.keys(columns),
         namesById,
       ),
     };

@@ -25,17 +25,15 @@ export async function* encodeCsv(
   fields: string[],
   namesById: Map<unknown, unknown>,
 ): AsyncGenerator<string> {
-  // Packed samples exceed the size of a spreadsheet cell. The JSON file has them.
-  const valueFields = fields.filter((field) => field !== 'samples');
   const idFields = fields.filter((field) => field in NAME_COLUMNS);
-  yield stringify([[...idFields.map((field) => NAME_COLUMNS[field]), ...valueFields]], {
+  yield stringify([[...idFields.map((field) => NAME_COLUMNS[field]), ...fields]], {
     bom: true,
   });
   for await (const rows of batches) {
     yield stringify(
       rows.map((row) => [
         ...idFields.map((field) => namesById.get(row[field])),
-        ...valueFields.map((field) => row[field]),
+        ...fields.map((field) => row[field]),
       ]),
       {
         escape_formulas: true,

@@ -14,7 +14,7 @@ import {
   toLocalDate,
   type Timestamp,
 } from '@evenkeel/domain/time';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Database } from '../../db/database';
 import { profiles } from '../../db/schema/accounts';
@@ -24,6 +24,7 @@ import {
   medicationSchedules,
   plannedDoses,
 } from '../../db/schema/medications';
+import { selectFromJson } from '../../db/selectFromJson';
 import type { ProfileRow } from '../profile/queries';
 import type { UserTransaction } from '../sync/revisions';
 
@@ -78,12 +79,7 @@ async function rebuildPlannedDoses(tx: Database, userIds: string[], now: Timesta
   });
 
   await tx.delete(plannedDoses).where(inArray(plannedDoses.userId, userIds));
-  await tx.execute(sql`
-    insert into planned_doses
-      (user_id, id, medication_id, local_date, slot_id, scheduled_at, dose_amount, is_texted)
-    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as dose (
-      "userId" uuid, id uuid, "medicationId" uuid, "localDate" date, "slotId" text,
-      "scheduledAt" timestamptz, "doseAmount" float8, "isTexted" boolean)`);
+  await tx.insert(plannedDoses).select(selectFromJson(plannedDoses, rows));
 }
 
 /** Call it in the transaction that changes the user's medications, schedules or profile. */

@@ -10,14 +10,17 @@ const BATCH_SIZE = 2000;
  * Queues one text for each row of `query`. The rows are read through a cursor and each batch is
  * committed on its own, so memory stays flat and sending starts with the first batch.
  */
-export async function queueSmsForRows<Row>(
+export async function queueSmsForRows<Row extends { userId: string }>(
   { db }: ServerContext,
   query: SQL,
   buildDraft: (row: Row) => SmsDraft,
   now: Timestamp,
 ): Promise<void> {
   await runTransaction(db, async (cursorTx) => {
-    await cursorTx.execute(sql`declare draft_rows no scroll cursor for ${query}`);
+    // The sort makes PostgreSQL finish the query before the first batch is inserted. Evaluated
+    // lazily, a plan that was chosen for a small outbox rescans it as it grows.
+    await cursorTx.execute(sql`declare draft_rows no scroll cursor for
+      with result as materialized (${query}) select * from result order by "userId"`);
     for (;;) {
       const { rows } = await cursorTx.execute(sql.raw(`fetch ${BATCH_SIZE} from draft_rows`));
       if (rows.length === 0) return;

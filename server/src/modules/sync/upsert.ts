@@ -2,6 +2,7 @@ import type { SyncedRow } from '@evenkeel/domain/fields';
 import type { PushTableName } from '@evenkeel/domain/sync';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { selectFromJson } from '../../db/selectFromJson';
 import { reserveRevisions, type UserTransaction } from './revisions';
 import { getSyncedColumns, SYNC_TABLES } from './tables';
 
@@ -24,17 +25,16 @@ export async function upsertLatestRows(
   const unsetServerFields = Object.fromEntries(serverFields.map((field) => [field, null]));
 
   const firstRevision = await reserveRevisions(transaction, rows.length);
+  const newRows = rows.map((row, index) => ({
+    ...row,
+    ...(row.deleted && erasedFields),
+    ...unsetServerFields,
+    userId,
+    revision: firstRevision + index,
+  }));
   const writtenRows = await tx
     .insert(table)
-    .values(
-      rows.map((row, index) => ({
-        ...row,
-        ...(row.deleted ? erasedFields : {}),
-        ...unsetServerFields,
-        userId,
-        revision: firstRevision + index,
-      })),
-    )
+    .select(selectFromJson(table, newRows))
     .onConflictDoUpdate({
       target: [table.userId, table.id],
       set: Object.fromEntries(
