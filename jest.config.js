@@ -20,9 +20,8 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{mobile/screens,mobile/platform,acceptance}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
-    // victory-native ships untranspiled JSX.
+    // These two ship ES modules.
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(victory|uuid|'),
     ),

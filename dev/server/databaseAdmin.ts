@@ -14,7 +14,7 @@ function getDatabaseName(databaseUrl: string): string {
 }
 
 /** Runs `statement` in the maintenance database of the server at `databaseUrl`. */
-export async function runAdminQuery(
+async function runAdminQuery(
   databaseUrl: string,
   statement: string,
   params: string[] = [],

@@ -61,7 +61,7 @@ export function searchMedications(text: string): CatalogEntry[] {
     .map(({ entry }) => entry);
 }
 
-export function findCatalogEntry(name: string): CatalogEntry | undefined {
+function findCatalogEntry(name: string): CatalogEntry | undefined {
   const term = normalizeTerm(name);
   return SEARCH_INDEX.find(({ names }) => names.includes(term))?.entry;
 }

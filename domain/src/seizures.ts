@@ -26,7 +26,7 @@ export const PRESET_TRIGGERS = [
   'Missed meal',
 ];
 
-export const triggerSchema = createLabelSchema('Enter a trigger.');
+const triggerSchema = createLabelSchema('Enter a trigger.');
 
 export const seizureSchema = syncedRowSchema.extend({
   startedAt: timestampSchema,

@@ -57,10 +57,7 @@ export interface DoseTime {
 }
 
 /** "8:00 AM dose" or "8:00 AM dose (Lamotrigine and Levetiracetam)" */
-export function formatDoseTime(
-  { scheduledAt, medicationNames }: DoseTime,
-  timeZone: string,
-): string {
+function formatDoseTime({ scheduledAt, medicationNames }: DoseTime, timeZone: string): string {
   const names = medicationNames.length > 0 ? ` (${formatList(medicationNames)})` : '';
   return `${formatTime(scheduledAt, timeZone)} dose${names}`;
 }

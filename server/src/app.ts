@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@evenkeel/domain/time';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
@@ -7,7 +8,6 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { MINUTE_MS } from '@evenkeel/domain/time';
 import { toHelpContext, type ServerContext } from './context';
 import { createNotFoundError, handleError } from './http/errors';
 import { accountRoutes } from './modules/account/routes';

@@ -1,5 +1,5 @@
-import { request as sendHttpRequest } from 'node:http';
 import { once } from 'node:events';
+import { request as sendHttpRequest } from 'node:http';
 import { addMilliseconds } from '@evenkeel/domain/time';
 import { buildMemo, buildProfileInput, OWNER_PHONE, parseLocalTime } from '../support/builders';
 import { setUpServer } from '../support/setUpServer';

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));

@@ -7,13 +7,19 @@ import { createExpoSqlite, DATABASE_NAME } from '@evenkeel/mobile/platform/sqlit
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { ReactElement } from 'react';
 import { getDevApiUrl } from '../devApiUrl';
-import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
-import { createDemoBluetooth } from '../fakes/FakeBluetooth';
-import { FakeDevice } from '../fakes/FakeDevice';
 import { DialogHost } from '../fakes/DialogHost';
+import { createDemoBluetooth } from '../fakes/FakeBluetooth';
+import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { FakeDevice } from '../fakes/FakeDevice';
 import { browserNetwork, browserSecureStore, connectBrowserSharing } from './browserAdapters';
 import { createBrowserAudioPlayer, createBrowserMicrophone } from './browserAudio';
 import './preview.css';
+
+// Victory passes this prop to react-native-svg, whose browser build forwards it to the DOM.
+const logError = console.error;
+console.error = (...values: unknown[]) => {
+  if (values[1] !== 'accessibilityHint') logError(...values);
+};
 
 const device = new FakeDevice(systemClock, (url, options) => fetch(url, options));
 

@@ -1,21 +1,21 @@
+import type { Clock } from '@evenkeel/domain/time';
+import type { PlatformAdapters } from '@evenkeel/mobile/platform/adapters';
 import type { Display } from '@evenkeel/mobile/platform/display';
 import type { Haptics } from '@evenkeel/mobile/platform/haptics';
 import type { AppStateStatus } from 'react-native';
 import { FakeAccessibility } from './FakeAccessibility';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeAuthenticator } from './FakeAuthenticator';
 import { FakeBluetooth } from './FakeBluetooth';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeEventSource } from './FakeEventSource';
+import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
-import { FakePushGateway } from './FakePushGateway';
-import type { PlatformAdapters } from '@evenkeel/mobile/platform/adapters';
-import type { Clock } from '@evenkeel/domain/time';
-import { FakeAudioPlayer } from './FakeAudioPlayer';
-import { FakeFileStore } from './FakeFileStore';
 import { FakeMicrophone } from './FakeMicrophone';
-import { FakeSharing } from './FakeSharing';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeSecureStore } from './FakeSecureStore';
+import { FakeSharing } from './FakeSharing';
 import { FakeSmsComposer } from './FakeSmsComposer';
 
 /** The fakes of one phone, named as in `PlatformAdapters`. They run in Node and in a browser. */

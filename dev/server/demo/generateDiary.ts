@@ -1,6 +1,6 @@
 import { buildNightFile, SIMULATED_SERIAL_NUMBER } from '@evenkeel/dev-app/fakes/ringFiles';
-import type { SyncedRow } from '@evenkeel/domain/fields';
 import { PRESET_EFFECT_NAMES } from '@evenkeel/domain/effects';
+import type { SyncedRow } from '@evenkeel/domain/fields';
 import { resolveRingTime } from '@evenkeel/domain/ringClock';
 import { parseRingRecording } from '@evenkeel/domain/ringRecording';
 import { PRESET_SEIZURE_TYPES } from '@evenkeel/domain/seizureTypes';

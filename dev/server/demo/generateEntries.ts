@@ -1,8 +1,8 @@
 import { PRESET_EFFECT_NAMES, type EffectEntry } from '@evenkeel/domain/effects';
 import type { Memo } from '@evenkeel/domain/memos';
+import type { MedicationHistory } from '@evenkeel/domain/schedules';
 import { PRESET_TRIGGERS, type Seizure } from '@evenkeel/domain/seizures';
 import { PRESET_SEIZURE_TYPES } from '@evenkeel/domain/seizureTypes';
-import type { MedicationHistory } from '@evenkeel/domain/schedules';
 import { addMilliseconds, getStartOfDay, MINUTE_MS, type Timestamp } from '@evenkeel/domain/time';
 import { createRowBase, getPastDate, type DiarySettings } from './diarySettings';
 import type { SeededRandom } from './SeededRandom';

@@ -5,8 +5,8 @@ import { memoSchema } from '@evenkeel/domain/memos';
 import { profileInputSchema } from '@evenkeel/domain/profile';
 import { getSyncBatchSize, PUSH_TABLE_NAMES } from '@evenkeel/domain/sync';
 import type { ServerContext } from '@evenkeel/server/context';
-import { caregivers } from '@evenkeel/server/db/schema/help';
 import { profiles } from '@evenkeel/server/db/schema/accounts';
+import { caregivers } from '@evenkeel/server/db/schema/help';
 import { createSession } from '@evenkeel/server/modules/auth/sessions';
 import { storeMemoAudio } from '@evenkeel/server/modules/memos/files';
 import { saveProfile } from '@evenkeel/server/modules/profile/saveProfile';
@@ -44,17 +44,15 @@ async function seedContacts(transaction: UserTransaction, settings: DiarySetting
     .where(eq(profiles.userId, userId));
   for (const caregiver of CAREGIVERS) {
     const version = await createRowVersion(transaction);
-    await tx
-      .insert(caregivers)
-      .values({
-        ...createRowBase(settings),
-        ...version,
-        ...caregiver,
-        userId,
-        receivesHelp: true,
-        status: 'confirmed',
-        confirmedAt: now,
-      });
+    await tx.insert(caregivers).values({
+      ...createRowBase(settings),
+      ...version,
+      ...caregiver,
+      userId,
+      receivesHelp: true,
+      status: 'confirmed',
+      confirmedAt: now,
+    });
   }
 }
 

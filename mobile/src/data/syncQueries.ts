@@ -7,7 +7,7 @@ import {
   type SyncTableName,
 } from '@evenkeel/domain/sync';
 import { EPOCH, type Timestamp } from '@evenkeel/domain/time';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from './database';
 import { syncCursors } from './schema/device';
 import { SYNCED_TABLES, upsertRows, type SyncedTable } from './syncedRows';

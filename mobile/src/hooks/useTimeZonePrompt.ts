@@ -1,7 +1,7 @@
 import { formatTimeZone } from '@evenkeel/domain/regions';
 import { haveSameOffsets } from '@evenkeel/domain/time';
-import { useEffect, useEffectEvent } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext';
 import { getSuggestedTimeZone } from '../services/account/profile';

@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { FONTS } from '../constants/typography';
 import { useColors } from '../contexts/ThemeContext';
+import { useMemoNotificationLink } from '../hooks/useMemoNotificationLink';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MedicationsScreen } from '../screens/medications/MedicationsScreen';
-import { useMemoNotificationLink } from '../hooks/useMemoNotificationLink';
-import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
+import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();

@@ -1,5 +1,5 @@
-import { startServices } from '@evenkeel/mobile/services/startServices';
 import { loadChecklist } from '@evenkeel/mobile/services/doses/doseViews';
+import { startServices } from '@evenkeel/mobile/services/startServices';
 import { buildMemo, NEW_YORK, parseLocalTime } from '../../support/builders';
 import { createInMemoryServer } from '../../support/inMemoryServer';
 import { addMedication, buildDoseEvent } from '../../support/medications';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSeizureTimer } from '../../hooks/useSeizureTimer';
 import { useSeizureMutations } from '../../hooks/useSeizures';
+import { useSeizureTimer } from '../../hooks/useSeizureTimer';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { SeizureFormData } from '../../services/forms/seizureForm';
 import {

@@ -3,10 +3,10 @@ import { formatDuration, joinDetails } from '@evenkeel/domain/format';
 import { formatSeizureTitle } from '@evenkeel/domain/seizures';
 import { getSeverityLabel } from '@evenkeel/domain/severity';
 import type { DiaryEvent } from '../../services/diary/diaryEvents';
-import { summarizeHelpRequest } from '../emergency/describeHelp';
-import { describeDose } from '../doses/describeDose';
-import { describeMemo } from '../memos/describeMemo';
 import type { RowContent } from '../common/ListRow';
+import { describeDose } from '../doses/describeDose';
+import { summarizeHelpRequest } from '../emergency/describeHelp';
+import { describeMemo } from '../memos/describeMemo';
 
 export function describeDiaryEvent(event: DiaryEvent): RowContent {
   switch (event.kind) {

@@ -1,6 +1,6 @@
 import { formatDoseTitle, type Dose, type DoseStatus } from '@evenkeel/domain/doseEvents';
-import { getElapsedMs, MINUTE_MS, toLocalDate } from '@evenkeel/domain/time';
 import { joinDetails } from '@evenkeel/domain/format';
+import { getElapsedMs, MINUTE_MS, toLocalDate } from '@evenkeel/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useServices } from '../../contexts/ServicesContext';

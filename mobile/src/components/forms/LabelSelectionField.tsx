@@ -1,6 +1,6 @@
+import { isSameLabel } from '@evenkeel/domain/fields';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { isSameLabel } from '@evenkeel/domain/fields';
 import type { FieldBinding } from '../../hooks/useValidatedForm';
 import {
   listDistinctLabels,

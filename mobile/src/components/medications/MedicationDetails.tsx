@@ -11,10 +11,10 @@ import {
   listFutureSchedules,
   type MedicationHistory,
 } from '@evenkeel/domain/schedules';
+import { getSeverityLabel } from '@evenkeel/domain/severity';
 import { toLocalDate, type Timestamp } from '@evenkeel/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getSeverityLabel } from '@evenkeel/domain/severity';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../hooks/useClock';
 import { useRecentSideEffects } from '../../hooks/useMedications';

@@ -9,6 +9,7 @@ import { useMemoMutations } from '../../hooks/useMemos';
 import { useProfile } from '../../hooks/useProfile';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { Card } from '../common/Card';
+import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
 import { DateTimeField } from '../forms/DateTimeField';
 import { FormScreen } from '../forms/FormScreen';
@@ -16,7 +17,6 @@ import { SelectField } from '../forms/SelectField';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { toOptions } from '../forms/toOptions';
-import { ListGroup } from '../common/ListGroup';
 import { MemoPlayer } from './MemoPlayer';
 
 interface MemoFormProps {

@@ -1,6 +1,6 @@
 import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
-import { and, desc, eq } from 'drizzle-orm';
 import type { Seizure } from '@evenkeel/domain/seizures';
+import { and, desc, eq } from 'drizzle-orm';
 import type { QueryExecutor, WriteTransaction } from '../database';
 import { ALL_TIME, createPageQuery, matchPage, type PageQuery } from '../paging';
 import { effectEntries, effectNames } from '../schema/diary';

@@ -3,8 +3,8 @@ import {
   groupRecordings,
   type RecordingGroup,
 } from '@evenkeel/domain/sleepMerging';
-import type { RecordingInfo } from '@evenkeel/domain/sleepSessions';
 import { unpackRecordings, type DatedRecording } from '@evenkeel/domain/sleepSamples';
+import type { RecordingInfo } from '@evenkeel/domain/sleepSessions';
 import { inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor, WriteTransaction } from '../database';
 import { sleepSessions } from '../schema/sleep';

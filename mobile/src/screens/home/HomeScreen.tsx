@@ -4,17 +4,17 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/common/Screen';
 import { ScreenTitle } from '../../components/common/ScreenTitle';
 import { SyncNotice } from '../../components/common/SyncNotice';
-import { useTimeZonePrompt } from '../../hooks/useTimeZonePrompt';
 import { DoseChecklist } from '../../components/doses/DoseChecklist';
 import { HelpButton } from '../../components/emergency/HelpButton';
 import { OpenHelpNotice } from '../../components/emergency/OpenHelpNotice';
-import { TextingNotices } from '../../components/home/TextingNotices';
 import { LastNightCard } from '../../components/home/LastNightCard';
 import { QuickAdd } from '../../components/home/QuickAdd';
 import { SeizureFreeCard } from '../../components/home/SeizureFreeCard';
+import { TextingNotices } from '../../components/home/TextingNotices';
 import { TimerDrafts } from '../../components/home/TimerDrafts';
 import { useClock, useToday } from '../../hooks/useClock';
 import { useProfile } from '../../hooks/useProfile';
+import { useTimeZonePrompt } from '../../hooks/useTimeZonePrompt';
 
 function getGreeting(time: LocalTime): string {
   if (time < '04:00') return 'Hello';

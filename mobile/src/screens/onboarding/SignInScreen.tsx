@@ -1,6 +1,7 @@
 import { codeRequestSchema } from '@evenkeel/domain/auth';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
@@ -10,11 +11,10 @@ import { HelpButton } from '../../components/emergency/HelpButton';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button } from '../../components/common/Button';
-import { useAction } from '../../hooks/useAction';
 import { requestSignInCode, signOut } from '../../services/account/session';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {

@@ -1,12 +1,12 @@
 import { formatPhoneNumber, normalizePhoneNumber } from '@evenkeel/domain/phoneNumbers';
 import { profileInputSchema } from '@evenkeel/domain/profile';
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ProfileFields } from '../../components/onboarding/ProfileFields';
 import { useServices } from '../../contexts/ServicesContext';
 import { useProfile } from '../../hooks/useProfile';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/routes';
 import { updateProfile, type ProfileBasics } from '../../services/account/profile';
 
 const formSchema = profileInputSchema.pick({

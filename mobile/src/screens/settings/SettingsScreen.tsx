@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { Caption } from '../../components/common/Caption';
 import { Card } from '../../components/common/Card';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -11,6 +10,7 @@ import { toOptions } from '../../components/forms/toOptions';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceState } from '../../hooks/useDeviceState';
+import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/routes';
 import { signOut } from '../../services/account/session';
 

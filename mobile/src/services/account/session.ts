@@ -1,11 +1,11 @@
 import type { Credentials } from '@evenkeel/domain/auth';
 import { formatCount } from '@evenkeel/domain/format';
 import type { SyncStatus } from '@evenkeel/domain/sync';
-import { countUnsyncedEntries } from '../sync/unsyncedEntries';
 import { DEFAULT_DEVICE_STATE } from '../../stores/deviceStore';
 import { createApiClient, type ApiClient } from '../apiClient';
 import type { Services } from '../createServices';
 import { applyServerProfile } from '../sync/profileSync';
+import { countUnsyncedEntries } from '../sync/unsyncedEntries';
 
 /** Removes everything that belongs to the account from the phone. */
 export async function clearPhone({

@@ -1,7 +1,7 @@
-import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
 import type { Caregiver } from '@evenkeel/domain/caregivers';
-import type { HelpRequest } from '@evenkeel/domain/helpRequests';
 import type { Dose } from '@evenkeel/domain/doseEvents';
+import type { EffectKind, LabeledEffectEntry } from '@evenkeel/domain/effects';
+import type { HelpRequest } from '@evenkeel/domain/helpRequests';
 import type { Memo } from '@evenkeel/domain/memos';
 import type { Period } from '@evenkeel/domain/periods';
 import type { LabeledSeizure } from '@evenkeel/domain/seizures';

@@ -1,3 +1,4 @@
+import type { Dose } from '@evenkeel/domain/doseEvents';
 import type { EffectKind } from '@evenkeel/domain/effects';
 import { compareTimestamps, type TimeRange, type Timestamp } from '@evenkeel/domain/time';
 import type { QueryExecutor } from '../../data/database';
@@ -9,11 +10,10 @@ import {
   type PageKey,
   type PageQuery,
 } from '../../data/paging';
-import { listEffectEntries } from '../../data/repositories/effectEntries';
 import { listCaregivers } from '../../data/repositories/caregivers';
-import { listHelpRequests } from '../../data/repositories/helpRequests';
-import type { Dose } from '@evenkeel/domain/doseEvents';
 import { listMarkedDoses, listMissedDoses } from '../../data/repositories/doses';
+import { listEffectEntries } from '../../data/repositories/effectEntries';
+import { listHelpRequests } from '../../data/repositories/helpRequests';
 import { listMemos } from '../../data/repositories/memos';
 import { listSeizures } from '../../data/repositories/seizures';
 import type { DiaryEvent, DiaryEventKind } from './diaryEvents';

@@ -1,6 +1,6 @@
+import { parseTypedNumber } from '@evenkeel/domain/fields';
 import { ALL_WEEKDAYS, type DoseSlot, type MedicationSchedule } from '@evenkeel/domain/medications';
 import { findTermCode } from '@evenkeel/domain/medicationSearch';
-import { parseTypedNumber } from '@evenkeel/domain/fields';
 import { formatAmount } from '@evenkeel/domain/medicationText';
 import {
   findPastEndTime,

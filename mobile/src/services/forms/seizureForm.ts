@@ -1,14 +1,14 @@
+import { getScheduleAt, type MedicationHistory } from '@evenkeel/domain/schedules';
 import { MAX_SEIZURE_DURATION_SEC, PRESET_TRIGGERS, type Seizure } from '@evenkeel/domain/seizures';
 import { UNKNOWN_SEIZURE_TYPE_ID, type SeizureType } from '@evenkeel/domain/seizureTypes';
 import type { Timestamp } from '@evenkeel/domain/time';
 import type { QueryExecutor, WriteTransaction } from '../../data/database';
 import { listEffectEntries, replaceSeizureSymptoms } from '../../data/repositories/effectEntries';
 import { listEffectNames } from '../../data/repositories/effectNames';
-import { listLatestSeizures, saveSeizure } from '../../data/repositories/seizures';
-import { ensureSeizureType, listSeizureTypes } from '../../data/repositories/seizureTypes';
-import { getScheduleAt, type MedicationHistory } from '@evenkeel/domain/schedules';
 import { listMedications } from '../../data/repositories/medications';
 import { listRescueDoses, replaceRescueDoses } from '../../data/repositories/rescueDoses';
+import { listLatestSeizures, saveSeizure } from '../../data/repositories/seizures';
+import { ensureSeizureType, listSeizureTypes } from '../../data/repositories/seizureTypes';
 import { findRow } from '../../data/syncedRows';
 import type { SeizureTimer } from '../../stores/deviceStore';
 import { getTimerElapsedSec } from '../diary/seizureTimer';

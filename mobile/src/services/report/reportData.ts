@@ -11,6 +11,7 @@ import {
   type Regimen,
 } from '@evenkeel/domain/schedules';
 import type { LabeledSeizure } from '@evenkeel/domain/seizures';
+import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
 import {
   addMilliseconds,
   getEarlier,
@@ -30,7 +31,6 @@ import { listEffectEntries } from '../../data/repositories/effectEntries';
 import { listMedications } from '../../data/repositories/medications';
 import { listReportMemos } from '../../data/repositories/memos';
 import { listSeizures } from '../../data/repositories/seizures';
-import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
 import { listSleepSummaries } from '../../data/repositories/sleepSessions';
 import { loadPeriodSummary } from '../trends/periodSummary';
 

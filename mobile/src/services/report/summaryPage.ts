@@ -1,7 +1,5 @@
 import { formatAdherence } from '@evenkeel/domain/adherence';
 import { sumBy } from '@evenkeel/domain/collections';
-import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
-import { formatSleepDuration } from '@evenkeel/domain/sleepText';
 import { RING_DISCLAIMER, WELLNESS_DISCLAIMER } from '@evenkeel/domain/disclaimer';
 import {
   formatCount,
@@ -19,6 +17,8 @@ import { formatTimeZone } from '@evenkeel/domain/regions';
 import { getDailyTotal } from '@evenkeel/domain/schedules';
 import { formatFrequencyChange, type SeizureTypeSummary } from '@evenkeel/domain/seizureStatistics';
 import { getSeverityLabel } from '@evenkeel/domain/severity';
+import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
+import { formatSleepDuration } from '@evenkeel/domain/sleepText';
 import { toLocalDate } from '@evenkeel/domain/time';
 import { renderWeeklyChart } from './reportChart';
 import type { ReportData, ReportMedication } from './reportData';

@@ -6,7 +6,7 @@ export type RingProblem =
   Exclude<BluetoothAccess, 'ready'> | 'notFound' | 'unsupported' | 'interrupted' | 'unreadableFile';
 
 /** A failure that has its own explanation in the app. */
-export class RingProblemError extends Error {
+class RingProblemError extends Error {
   constructor(readonly problem: RingProblem) {
     super(`Ring operation failed: problem=${problem}`);
   }

@@ -1,3 +1,4 @@
+import type { SyncedRow } from '@evenkeel/domain/fields';
 import {
   SYNC_TABLE_NAMES,
   type PullResponse,
@@ -5,7 +6,7 @@ import {
   type PushTableName,
   type SyncStatus,
 } from '@evenkeel/domain/sync';
-import type { SyncedRow } from '@evenkeel/domain/fields';
+import { mergeSleepSessions } from '../../data/repositories/sleepRecordings';
 import {
   applyPushResponse,
   applyServerRows,
@@ -14,7 +15,6 @@ import {
   listTablesToPush,
   saveSyncCursor,
 } from '../../data/syncQueries';
-import { mergeSleepSessions } from '../../data/repositories/sleepRecordings';
 import { ApiError } from '../errors';
 import type { ServiceContext } from '../serviceContext';
 

@@ -1,5 +1,5 @@
-import { profileInputSchema, profileSchema } from '@evenkeel/domain/profile';
 import { codeEntrySchema } from '@evenkeel/domain/auth';
+import { profileInputSchema, profileSchema } from '@evenkeel/domain/profile';
 import { noContentResponse, type Routes } from '../../http/routes';
 import { requireSession } from '../auth/authentication';
 import { runUserTransaction } from '../sync/revisions';

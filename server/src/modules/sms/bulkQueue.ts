@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/database';
 import { queueSms, type SmsDraft } from './outbox';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 /**
  * Queues one text for each row of `query`. The rows are read through a cursor and each batch is

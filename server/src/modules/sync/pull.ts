@@ -1,3 +1,4 @@
+import type { SyncedRow } from '@evenkeel/domain/fields';
 import {
   getSyncBatchSize,
   SYNC_TABLE_NAMES,
@@ -6,7 +7,6 @@ import {
   type SyncTableName,
 } from '@evenkeel/domain/sync';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { SyncedRow } from '@evenkeel/domain/fields';
 import { getFirstRow, type Database } from '../../db/database';
 import { getSyncedColumns, SYNC_TABLES } from './tables';
 

@@ -1,6 +1,6 @@
+import type { Timestamp } from '@evenkeel/domain/time';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Timestamp } from '@evenkeel/domain/time';
 import type { ServerContext } from '../../context';
 import { getFirstRow, runTransaction, type Database } from '../../db/database';
 import { users } from '../../db/schema/accounts';
