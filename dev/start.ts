@@ -49,8 +49,9 @@ runCommand(async () => {
   await ensureDemoAccount(context);
 
   app.addHook('onListen', async () => {
-    for (const { hubToken } of [DEMO_KIT, SPARE_KIT])
+    for (const { hubToken } of [DEMO_KIT, SPARE_KIT]) {
       startStandInHub(app.listeningOrigin, hubToken);
+    }
     startMetro();
     console.log(`
   App preview   http://localhost:${METRO_PORT}

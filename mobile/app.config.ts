@@ -1,4 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 const COLLECTED_DATA_TYPES = [
   'Health',
@@ -12,10 +13,19 @@ const COLLECTED_DATA_TYPES = [
   'UserID',
 ];
 
-export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+/** Google Play refuses the second, capped copy of the location permissions that the Bluetooth plugin adds. */
+function removeCappedPermissions(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (modConfig) => {
+    delete modConfig.modResults.manifest['uses-permission-sdk-23'];
+    return modConfig;
+  });
+}
+
+export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
   const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
-  if (!apiUrl?.startsWith('https://'))
+  if (!apiUrl?.startsWith('https://')) {
     throw new Error(`Invalid API_URL: expected the server's https address, received ${apiUrl}`);
+  }
 
   const privacyManifests = {
     ...config.ios?.privacyManifests,
@@ -27,5 +37,9 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     })),
   };
   const infoPlist = { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } };
-  return { ...config, ios: { ...config.ios, infoPlist, privacyManifests }, extra: { apiUrl } };
+  return removeCappedPermissions({
+    ...(config as ExpoConfig),
+    ios: { ...config.ios, infoPlist, privacyManifests },
+    extra: { apiUrl },
+  });
 }

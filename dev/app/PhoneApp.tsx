@@ -7,8 +7,9 @@ import { createDemoBluetooth } from './fakes/FakeBluetooth';
 
 const [metroHostname = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? [];
 const platform = createPhoneAdapters(getDevApiUrl(metroHostname));
-if (process.env.EXPO_PUBLIC_SIMULATED_RING)
+if (process.env.EXPO_PUBLIC_SIMULATED_RING) {
   platform.bluetooth = createDemoBluetooth(platform.clock, platform.getDeviceTimeZone());
+}
 
 export function PhoneApp(): ReactElement {
   return <App platform={platform} />;

@@ -28,8 +28,9 @@ function buildPlaylist(lastSequenceNumber: number): string {
     let sequenceNumber = firstSequenceNumber;
     sequenceNumber <= lastSequenceNumber;
     sequenceNumber++
-  )
+  ) {
     lines.push(`#EXTINF:${SEGMENT_SEC},`, `live${sequenceNumber}.mp3`);
+  }
   return `${lines.join('\n')}\n`;
 }
 
@@ -52,8 +53,9 @@ export function startStandInHub(serverUrl: string, hubToken: string): void {
 
   async function uploadNextSegment(): Promise<void> {
     // The server refuses uploads until the kit is activated.
-    if (await uploadFile(`live${sequenceNumber}.mp3`, buildSegment(sequenceNumber)))
+    if (await uploadFile(`live${sequenceNumber}.mp3`, buildSegment(sequenceNumber))) {
       await uploadFile(SLEEP_AUDIO_PLAYLIST_NAME, buildPlaylist(sequenceNumber++));
+    }
   }
 
   setInterval(

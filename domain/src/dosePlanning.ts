@@ -97,16 +97,27 @@ function applySegment(
   localDate: LocalDate,
 ): PlannedDose[] {
   // A dose whose time has passed never changes.
-  const nextDoses = doses.filter((dose) => dose.scheduledAt < segment.effectiveAt);
-  if (!segment.weekdays.includes(getWeekday(localDate))) return nextDoses;
+  const pastDoses = doses.filter((dose) => dose.scheduledAt < segment.effectiveAt);
+  if (!segment.weekdays.includes(getWeekday(localDate))) return pastDoses;
+  const isPast = (slotId: string): boolean => pastDoses.some((dose) => dose.slotId === slotId);
+  const nextDoses = [...pastDoses];
 
   for (const { id: slotId, time, doseAmount } of segment.slots) {
+    if (isPast(slotId)) continue;
     const previousDose = doses.find((dose) => dose.slotId === slotId);
-    if (previousDose && nextDoses.includes(previousDose)) continue;
     const newTime = resolveLocalTime(localDate, time, segment.timeZone);
     // A dose cannot move into the past, so it keeps its old time that day.
     const scheduledAt = newTime >= segment.effectiveAt ? newTime : previousDose?.scheduledAt;
-    if (scheduledAt) nextDoses.push({ medicationId, localDate, slotId, scheduledAt, doseAmount });
+    if (!scheduledAt) continue;
+    // Another slot may have taken over that old time, and the dose must not be doubled.
+    const isTimeTaken =
+      scheduledAt !== newTime &&
+      segment.slots.some(
+        (other) =>
+          !isPast(other.id) &&
+          resolveLocalTime(localDate, other.time, segment.timeZone) === scheduledAt,
+      );
+    if (!isTimeTaken) nextDoses.push({ medicationId, localDate, slotId, scheduledAt, doseAmount });
   }
   return nextDoses;
 }
@@ -138,8 +149,9 @@ export function planDoses(
 
 /** The first date whose doses can differ between two timelines, or null if they are equal. */
 export function findFirstChangedDate(previous: DoseTimeline, next: DoseTimeline): LocalDate | null {
-  if (previous.startDate !== next.startDate || previous.endDate !== next.endDate)
+  if (previous.startDate !== next.startDate || previous.endDate !== next.endDate) {
     return getEarlier(previous.startDate, next.startDate);
+  }
   const findChangeTime = (segments: Segment[], otherSegments: Segment[]): Timestamp | undefined =>
     segments.find(
       (segment, index) => JSON.stringify(segment) !== JSON.stringify(otherSegments[index]),

@@ -33,6 +33,9 @@ export const helpRequestInputSchema = positionSchema.extend({
 });
 export type HelpRequestInput = z.infer<typeof helpRequestInputSchema>;
 
+/** The optional body of a cancel. `sentAt` dates a request that the server never received. */
+export const helpCancellationSchema = helpRequestInputSchema.pick({ sentAt: true }).nullish();
+
 const helpDeliverySchema = z.object({
   caregiverId: idSchema,
   status: z.enum(['queued', 'sent', 'delivered', 'failed']),

@@ -55,8 +55,9 @@ export function listMedicationChanges(
   const versions = medication.schedules.filter(
     ({ effectiveAt }) => effectiveAt <= (endTime ?? now),
   );
-  if (endTime)
+  if (endTime) {
     versions.push({ ...getScheduleAt(medication, endTime), effectiveAt: endTime, active: false });
+  }
 
   const changes: MedicationChange[] = [];
   for (const version of versions) {

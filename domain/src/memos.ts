@@ -35,8 +35,9 @@ export function reserveMemoFileName(
   const baseName = `${toLocalDate(createdAt, timeZone)} ${safeTitle.trim() || 'Memo'}`;
   let fileName = `${baseName}.m4a`;
   // Compared in lower case, because common file systems ignore case.
-  for (let copyNumber = 2; usedNames.has(fileName.toLowerCase()); copyNumber++)
+  for (let copyNumber = 2; usedNames.has(fileName.toLowerCase()); copyNumber++) {
     fileName = `${baseName} (${copyNumber}).m4a`;
+  }
   usedNames.add(fileName.toLowerCase());
   return fileName;
 }

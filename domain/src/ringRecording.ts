@@ -28,8 +28,9 @@ function readStartTime(view: DataView): RingTime {
     String(view.getUint8(offset)).padStart(2, '0'),
   );
   const ringTime = `${view.getUint16(2, true)}-${month}-${day}T${hour}:${minute}:${second}`;
-  if (Number.isNaN(parseRingTime(ringTime)))
+  if (Number.isNaN(parseRingTime(ringTime))) {
     throw new RingDataError(`Invalid ring file: start time ${ringTime} does not exist`);
+  }
   return ringTime;
 }
 
@@ -41,10 +42,11 @@ export function parseRingRecording(bytes: Uint8Array): RingRecording {
   }
   const view = toDataView(bytes);
   const version = view.getUint8(0);
-  if (!SUPPORTED_VERSIONS.includes(version))
+  if (!SUPPORTED_VERSIONS.includes(version)) {
     throw new RingDataError(
       `Invalid ring file: expected format version 3 or 5, received ${version}`,
     );
+  }
 
   const declaredLength = view.getUint32(9, true);
   const recordCount = (declaredLength - RECORDING_HEADER_LENGTH) / RECORD_LENGTH;
@@ -59,10 +61,11 @@ export function parseRingRecording(bytes: Uint8Array): RingRecording {
     );
   }
   const intervalSec = Math.round(view.getUint16(13, true) / recordCount);
-  if (!SUPPORTED_INTERVALS_SEC.includes(intervalSec))
+  if (!SUPPORTED_INTERVALS_SEC.includes(intervalSec)) {
     throw new RingDataError(
       `Invalid ring file: expected an interval of 2 or 4 s, received ${intervalSec}`,
     );
+  }
 
   const packedSamples = new Uint8Array(recordCount * PACKED_SAMPLE_LENGTH);
   for (let index = 0; index < recordCount; index++) {

@@ -64,8 +64,9 @@ export function getMedicationState(
   now: Timestamp,
   timeZone: string,
 ): MedicationState {
-  if (!getScheduleAt(medication, now).active || findPastEndTime(medication, now, timeZone))
+  if (!getScheduleAt(medication, now).active || findPastEndTime(medication, now, timeZone)) {
     return 'stopped';
+  }
   return medication.asNeeded ? 'asNeeded' : 'active';
 }
 

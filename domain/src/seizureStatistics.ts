@@ -148,8 +148,9 @@ export function summarizeSeizures(input: StatisticsInput): SeizureStatistics {
 
   function getMovingAverage(weekIndex: number): number {
     let total = 0;
-    for (let offset = 0; offset < MOVING_AVERAGE_WEEK_COUNT; offset++)
+    for (let offset = 0; offset < MOVING_AVERAGE_WEEK_COUNT; offset++) {
       total += countSeizures(seizuresByWeek.get(weekIndex - offset));
+    }
     return total / MOVING_AVERAGE_WEEK_COUNT;
   }
 

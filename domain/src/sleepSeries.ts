@@ -26,12 +26,13 @@ export function downsampleSeries(
   let previousSec: number | null = null;
 
   function closeBucket(): void {
-    if (bucket)
+    if (bucket) {
       points.push(
         ...[...new Set([bucket.lowest, bucket.highest])].sort(
           (first, second) => first.x - second.x,
         ),
       );
+    }
     bucket = null;
   }
 

@@ -1,12 +1,12 @@
 export type SmsKeyword = 'stop' | 'start' | 'help' | 'yes' | 'ok' | 'taken' | 'skip';
 
-// A pattern must match the whole reply, so "Did it stop?" is not an opt-out.
+// These opt out wherever they stand in a reply.
+const OPT_OUT_PHRASE_PATTERN =
+  /unsubscribe|\bopt (me )?out|\bwrong number|\bremove me|\b(stop|quit|don t|dont|do not|no more) ((all|sending|me|the|these) )*(text|messag|contact)/;
+
+// These must match the whole reply, so "Did it stop?" is not an opt-out.
 const WHOLE_REPLY_PATTERNS: [SmsKeyword, RegExp][] = [
-  ['stop', /^(stop|stopall|quit|end|revoke|optout|cancel|unsubscribe(me)?|removeme|wrongnumber)$/],
-  [
-    'stop',
-    /^(stop|quit|dont|donot|nomore)(sending)?(me)?(these|the)?(text|messag|contact)(e|es|s|ing)?(me)?(again|anymore)?$/,
-  ],
+  ['stop', /^(stop|stopall|quit|end|revoke|optout|cancel)+$/],
   ['start', /^(start|unstop)$/],
   ['help', /^(help|info)$/],
   ['yes', /^(yes|y)$/],
@@ -18,6 +18,7 @@ const WHOLE_REPLY_PATTERNS: [SmsKeyword, RegExp][] = [
 /** Ignores case, spaces, punctuation and polite words. "OK, on my way" counts as OK. */
 export function parseSmsKeyword(text: string): SmsKeyword | null {
   const words: string[] = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  if (OPT_OUT_PHRASE_PATTERN.test(words.join(' '))) return 'stop';
   const reply = words.join('').replace(/^(please|pls)|(please|pls|now|thanks|thankyou)+$/g, '');
   const match = WHOLE_REPLY_PATTERNS.find(([, pattern]) => pattern.test(reply));
   if (match) return match[0];

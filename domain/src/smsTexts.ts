@@ -46,6 +46,8 @@ export function buildComposerHelpText(
   return `This is ${displayName}. I need help and may have had a seizure. Please call me or come now.\n${location}`;
 }
 
+export const COMPOSER_ALL_CLEAR_TEXT = "I'm OK now and no longer need help.";
+
 export function buildAllClearText({ displayName, timeZone }: Owner, sentAt: Timestamp): string {
   return `Evenkeel: ${displayName} is OK now and has ended the help request from ${formatTime(sentAt, timeZone)}.`;
 }

@@ -11,10 +11,12 @@ export const timeZoneSchema = z
 const timeZoneChangeSchema = z.object({ timeZone: timeZoneSchema, effectiveAt: timestampSchema });
 export type TimeZoneChange = z.infer<typeof timeZoneChangeSchema>;
 
-/** Ordered by `effectiveAt`. The first entry is effective from the epoch. */
-export const timeZoneHistorySchema = z.array(timeZoneChangeSchema).max(2000);
+const MAX_CHANGE_COUNT = 2000;
 
-/** Returns a history whose last entry is `timeZone`. */
+/** Ordered by `effectiveAt`. The first entry is effective from the epoch. */
+export const timeZoneHistorySchema = z.array(timeZoneChangeSchema).max(MAX_CHANGE_COUNT);
+
+/** Returns a history whose last entry is `timeZone`. Beyond the limit, the oldest entries go. */
 export function recordTimeZone(
   history: TimeZoneChange[],
   timeZone: string,
@@ -22,8 +24,10 @@ export function recordTimeZone(
 ): TimeZoneChange[] {
   const lastChange = history.at(-1);
   if (!lastChange) return [{ timeZone, effectiveAt: EPOCH }];
-  if (lastChange.timeZone === timeZone) return history;
-  return [...history, { timeZone, effectiveAt: getNextTimestamp(lastChange.effectiveAt, now) }];
+  const change = { timeZone, effectiveAt: getNextTimestamp(lastChange.effectiveAt, now) };
+  return (lastChange.timeZone === timeZone ? history : [...history, change]).slice(
+    -MAX_CHANGE_COUNT,
+  );
 }
 
 /** The union of both histories, so a change made offline keeps the time at which it was made. */

@@ -22,15 +22,17 @@ export interface ServerContext extends ServerAdapters {
   helpDb: PooledDatabase;
 }
 
-const CONNECTION_COUNT = 16;
-const HELP_CONNECTION_COUNT = 4;
+// The query timeout ends a wait on a connection that died silently. The lock timeout keeps one
+// user's locked row from occupying every help connection.
+const POOL_LIMITS = { max: 16, query_timeout: 60_000 };
+const HELP_POOL_LIMITS = { max: 8, query_timeout: 5000, lock_timeout: 1000 };
 
 export function createServerContext(config: AppConfig, adapters: ServerAdapters): ServerContext {
   return {
     ...adapters,
     config,
-    db: connectDatabase(config.DATABASE_URL, CONNECTION_COUNT, adapters.logger),
-    helpDb: connectDatabase(config.DATABASE_URL, HELP_CONNECTION_COUNT, adapters.logger),
+    db: connectDatabase(config.DATABASE_URL, adapters.logger, POOL_LIMITS),
+    helpDb: connectDatabase(config.DATABASE_URL, adapters.logger, HELP_POOL_LIMITS),
   };
 }
 

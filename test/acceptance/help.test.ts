@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ALEX_PHONE, JORDAN_PHONE } from '../support/builders';
+import { ALEX_PHONE, JORDAN_PHONE, TEST_NOW } from '../support/builders';
 import {
   expectText,
   openTab,
@@ -239,7 +239,7 @@ test('Undo at 3 seconds sends no text', async () => {
   server.clock.advanceBy(3 * SECOND_MS);
 
   await pressButton('Undo');
-  await expectText('Undone before it was sent');
+  await expectText('Canceled before Evenkeel sent it');
   await endUndoWindow(server);
 
   expect(listTexts()).toHaveLength(0);
@@ -289,4 +289,20 @@ test('a past request opens from the Diary and can be deleted', async () => {
   await pressDialogButton('Delete');
 
   await expectText('Your diary is empty');
+});
+
+test('ending a request offline offers an own text, and keeps its time for the Diary', async () => {
+  await openHome();
+  await tapHelpOffline();
+  server.clock.advanceBy(MINUTE_MS);
+
+  await pressButton("I'm OK now");
+  await pressDialogButton("Yes, I'm OK");
+  await waitUntil(() => phone.smsComposer.drafts[1]?.body.includes("I'm OK now"));
+  phone.network.setValue(true);
+
+  expect(await waitUntil(async () => (await user.pullRows('helpRequests'))[0])).toMatchObject({
+    sentAt: TEST_NOW,
+    cancelled: true,
+  });
 });

@@ -16,7 +16,7 @@ import { waitUntil } from '../support/waitUntil';
 
 const { printHtmlToPdf, readPdf } = globalThis.nodeUtilities;
 const server = setUpRealServer();
-const NOTES = '<b>Fell</b> & <script>document.body.remove()</script>';
+const NOTES = '<b>Fell</b> & <script>alert(1)</script>';
 const PDF_NAME = 'Evenkeel report 2027-01-03 to 2027-02-01.pdf';
 let phone;
 
@@ -24,8 +24,9 @@ beforeEach(async () => {
   const user = await createTestUser(server);
   const memos = [buildMemo({ includeInReport: true }), buildMemo({ title: 'Private thoughts' })];
   await user.pushRows('memos', memos);
-  for (const { id, title } of memos)
+  for (const { id, title } of memos) {
     await user.sendRequest('PUT', `/memos/${id}/file`, Buffer.from(`audio of ${title}`));
+  }
   const medication = await addMedication(user, {
     times: ['08:00', '20:00'],
     schedule: { effectiveAt: parseLocalTime('2027-01-31 07:00') },
@@ -97,4 +98,8 @@ test('names a memo whose audio it cannot get, and shares the rest', async () => 
   await pressDialogButton('Share without it');
 
   expect((await waitForSharedFile()).name).toBe(PDF_NAME);
+});
+
+test('says when the diary begins if a comparison reaches further back', async () => {
+  expect((await sharePdfOffline()).pageTexts[0]).toContain('The diary begins on Jan 2, 2027.');
 });

@@ -133,3 +133,12 @@ test.each([
 ])('adherence for %j is %s', (counts, expectedText) => {
   expect(formatAdherence(counts)).toBe(expectedText);
 });
+
+test('a dose that keeps its old time is not doubled by a new slot at that time', () => {
+  const versions = [
+    { times: ['20:00'] },
+    { times: ['14:00', '20:00'], effectiveAt: parseLocalTime('2027-02-01 15:00') },
+  ];
+
+  expect(planTimes(versions, '2027-02-01')).toEqual(parseLocalTimes('2027-02-01 20:00'));
+});

@@ -12,6 +12,11 @@ test.each([
   'Cancel',
   'unsubscribe',
   'Please stop texting me',
+  'STOP STOP',
+  'stop all texts',
+  'STOP. Wrong number',
+  'Yes, unsubscribe',
+  'Ok stop texting me',
   'don’t text me again',
 ])('"%s" opts out', (text) => {
   expect(parseSmsKeyword(text)).toBe('stop');

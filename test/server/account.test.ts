@@ -53,8 +53,9 @@ async function listTableNames() {
 async function listEmptyTables() {
   const emptyTables = [];
   for (const tableName of await listTableNames()) {
-    if ((await server.queryRows(`select from ${tableName} limit 1`)).length === 0)
+    if ((await server.queryRows(`select from ${tableName} limit 1`)).length === 0) {
       emptyTables.push(tableName);
+    }
   }
   return emptyTables;
 }
@@ -108,6 +109,14 @@ describe('the export', () => {
 
     expect(files['csv/seizures.csv']).toContain(`"'=SUM(1,""2"")"`);
     expect(files['csv/helpRequests.csv']).toMatch(/,"?-74\.006"?,/);
+  });
+
+  test('names audio that is missing from storage, and has everything else', async () => {
+    await server.fileStorage.removePath('users');
+
+    const names = Object.keys(await exportFiles());
+
+    expect(names.filter((name) => name.endsWith('.missing.txt'))).toHaveLength(3);
   });
 
   test('is the same from a second phone', async () => {

@@ -96,8 +96,9 @@ test.each([
 
 test('limits invitations to one number across accounts', async () => {
   const { id } = (await postCaregiver()).body;
-  for (let index = 0; index < 4; index++)
+  for (let index = 0; index < 4; index++) {
     await user.sendRequest('POST', `/caregivers/${id}/invitation`);
+  }
 
   const response = await postCaregiver(await createTestUser(server));
 
@@ -129,4 +130,12 @@ test.each([
   );
 
   expect(response.status).toBe(404);
+});
+
+test('refuses a caregiver whose invitation the daily cap would withhold', async () => {
+  await server.queryRows(`insert into sms_daily_counts values ($1, '2027-02-01', 20)`, [
+    user.userId,
+  ]);
+
+  expect((await postCaregiver()).body.code).toBe('sms_cap_reached');
 });

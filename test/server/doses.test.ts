@@ -26,8 +26,9 @@ beforeEach(async () => {
 
 /** A time without a date is on February 1. */
 async function runJobsAt(...times) {
-  for (const time of times)
+  for (const time of times) {
     await server.runJobsAt(parseLocalTime(time.includes(' ') ? time : `2027-02-01 ${time}`));
+  }
 }
 
 function listOwnerTexts() {
@@ -56,8 +57,9 @@ describe('a reminder', () => {
   });
 
   test('covers 4 medications at the same 3 times in 3 texts', async () => {
-    for (const name of ['A', 'B', 'C', 'D'])
+    for (const name of ['A', 'B', 'C', 'D']) {
       await addMedication(user, { name, times: ['08:00', '14:00', '20:00'] });
+    }
 
     await runJobsAt('08:00', '14:00', '20:00');
 
@@ -143,8 +145,9 @@ describe('a reminder', () => {
   test('keeps coming for 30 days in which the app is not opened', async () => {
     await addMedication(user, { times: ['08:00', '20:00'] });
 
-    for (const date of listDates({ startDate: '2027-02-01', endDate: '2027-03-02' }))
+    for (const date of listDates({ startDate: '2027-02-01', endDate: '2027-03-02' })) {
       await runJobsAt(`${date} 08:00`, `${date} 20:00`);
+    }
 
     expect(listOwnerTexts()).toHaveLength(60);
   });
@@ -240,3 +243,24 @@ describe('a reply to a reminder', () => {
     expect(listOwnerTexts().at(-1)).toContain('more than one account');
   });
 });
+
+test.each([
+  ['its dose is taken', (medication) => pushDose(medication)],
+  [
+    'the number changes',
+    () => user.sendRequest('PUT', '/profile', buildProfileInput({ phone: '+12025550199' })),
+  ],
+])(
+  'a reminder that a gateway outage has delayed is dropped when %s',
+  async (_cause, applyChange) => {
+    const medication = await addMedication(user);
+    server.smsSender.isUnreachable = true;
+    await runJobsAt('08:00');
+
+    await applyChange(medication);
+    server.smsSender.isUnreachable = false;
+    await runJobsAt('08:50');
+
+    expect(listOwnerTexts()).toEqual([]);
+  },
+);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, SECOND_MS } from '@evenkeel/domain/time';
 import { claimSmsBatch } from '@evenkeel/server/modules/sms/claims';
 import { startSmsDispatcher } from '@evenkeel/server/modules/sms/dispatcher';
+import { runUserTransaction } from '@evenkeel/server/modules/sync/revisions';
 import { ALEX_PHONE, JORDAN_PHONE } from '../support/builders';
 import { setUpServer } from '../support/setUpServer';
 import { createTestServer } from '../support/testServer';
@@ -114,6 +115,21 @@ test("is not delayed by another caregiver's send that hangs", async () => {
   await stopDispatcher();
 });
 
+test("is accepted while another user's row is locked", async () => {
+  const lockedUser = await createTestUser(server);
+
+  const response = await runUserTransaction(server.context, lockedUser.userId, async () => {
+    const blockedRequests = Array.from({ length: 10 }, () => postHelpRequest(lockedUser));
+    const [ownResponse] = await Promise.all([
+      user.sendRequest('POST', '/help-requests', { id: randomUUID() }),
+      ...blockedRequests,
+    ]);
+    return ownResponse;
+  });
+
+  expect(response.status).toBe(200);
+});
+
 test('a history-only request texts nobody', async () => {
   await postHelpRequest(user, { historyOnly: true });
   await endUndoWindow(server);
@@ -141,6 +157,7 @@ test('YES answers an open request and leaves a pending invitation alone', async 
   await endUndoWindow(server);
 
   await replyByText(server, ALEX_PHONE, 'Yes');
+  await replyByText(server, ALEX_PHONE, 'Yes, on my way');
 
   expect(await pullDeliveries()).toMatchObject([{ answeredAt: server.clock.getNow() }]);
   expect(await otherUser.pullRows('caregivers')).toMatchObject([{ status: 'pending' }]);
@@ -185,6 +202,42 @@ describe('cancelling', () => {
     await server.sendDueTexts();
 
     expect(listTexts()).toEqual([ALL_CLEAR_TEXT]);
+  });
+
+  test('a sent request also ends the link of an earlier one', async () => {
+    await postHelpRequest(user, POSITION);
+    await endUndoWindow(server);
+    const laterId = await postHelpRequest(user);
+    await endUndoWindow(server);
+
+    await cancelRequest(laterId);
+
+    expect(await getLocationPage()).toContain('no longer active');
+  });
+
+  test('an earlier request sends no all-clear while a later one is open', async () => {
+    const earlierId = await postHelpRequest(user);
+    await endUndoWindow(server);
+    await postHelpRequest(user);
+
+    await cancelRequest(earlierId);
+    await endUndoWindow(server);
+
+    expect(listTexts()).toEqual([HELP_TEXT, HELP_TEXT]);
+  });
+
+  test('drops a delayed all-clear once a later help text has left', async () => {
+    const id = await postHelpRequest(user);
+    await endUndoWindow(server);
+    await cancelRequest(id);
+    await claimSmsBatch(server.context.db, 'urgent', 1, server.clock.getNow());
+
+    await postHelpRequest(user);
+    await endUndoWindow(server);
+    server.clock.advanceBy(60 * SECOND_MS);
+    await server.sendDueTexts();
+
+    expect(listTexts()).toEqual([HELP_TEXT, HELP_TEXT]);
   });
 
   test("cannot stop another user's request", async () => {

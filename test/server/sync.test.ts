@@ -1,4 +1,4 @@
-import { buildSeizure } from '../support/builders';
+import { buildMedication, buildSeizure } from '../support/builders';
 import { setUpServer } from '../support/setUpServer';
 import { createTestServer } from '../support/testServer';
 import { createTestUser } from '../support/testUser';
@@ -60,4 +60,15 @@ test.each(['caregivers', 'helpRequests', 'users'])('refuses a push to %s', async
   const response = await user.sendRequest('POST', '/sync/push', { table, rows: [] });
 
   expect(response.status).toBe(400);
+});
+
+test('refuses more medications than planning can take', async () => {
+  const user = await createTestUser(server);
+
+  const response = await user.pushRows(
+    'medications',
+    Array.from({ length: 201 }, () => buildMedication()),
+  );
+
+  expect(response.code).toBe('too_many_rows');
 });

@@ -8,8 +8,9 @@ function findChromium() {
   );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium not found on PATH: install it or set CHROMIUM_PATH');
+  }
   return executablePath;
 }
 

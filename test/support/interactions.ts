@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -33,7 +34,8 @@ export async function pickDateTime(label, value) {
 }
 
 export async function selectOption(label, optionLabel) {
-  await pressLabel(new RegExp(`^${label}: `));
+  // Android's picker is always mounted and opens a native dialog, which Jest does not have.
+  if (Platform.OS === 'ios') await pressLabel(new RegExp(`^${label}: `));
   await waitFor(() => {
     const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
     const option = picker.props.children.find(({ props }) => props.label === optionLabel);

@@ -41,8 +41,9 @@ export async function renderSignedInApp(
   { user = undefined, rows = {}, phone = createTestPhone(server) } = {},
 ) {
   const owner = user ?? (await createTestUser(server));
-  for (const [tableName, tableRows] of Object.entries(rows))
+  for (const [tableName, tableRows] of Object.entries(rows)) {
     await owner.pushRows(tableName, tableRows);
+  }
   const services = await openSignedInServices(server, owner, phone);
   services.stopServices();
   await waitForPendingWork();

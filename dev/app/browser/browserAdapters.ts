@@ -32,10 +32,11 @@ export function connectBrowserSharing(sharing: FakeSharing): void {
     return new Uint8Array(await blob.arrayBuffer());
   };
   sharing.onShare = ({ name, fileType, bytes }) => {
-    if (fileType === 'zip')
+    if (fileType === 'zip') {
       Object.assign(document.createElement('a'), {
         download: name,
         href: URL.createObjectURL(new Blob([bytes])),
       }).click();
+    }
   };
 }

@@ -19,8 +19,9 @@ export function createBrowserAudioPlayer({ fileStore }: FakeDevice): AudioPlayer
       const listenerOptions = { signal: abortController.signal };
       const reportState = (state: PlaybackStatus['state']): void =>
         onStatus({ state, positionSec: audio.currentTime });
-      for (const [eventName, state] of Object.entries(STATES_BY_EVENT))
+      for (const [eventName, state] of Object.entries(STATES_BY_EVENT)) {
         audio.addEventListener(eventName, () => reportState(state), listenerOptions);
+      }
       audio.addEventListener(
         'timeupdate',
         () => reportState(audio.paused ? 'paused' : 'playing'),

@@ -34,6 +34,7 @@ export class FakeDevice {
     loadFonts: async () => undefined,
     hideSplashScreen: () => undefined,
     setAppearance: () => undefined,
+    setCaptureBlocked: () => undefined,
     keepAwake: () => () => undefined,
   };
   readonly authenticator = new FakeAuthenticator();

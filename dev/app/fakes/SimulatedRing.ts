@@ -52,10 +52,11 @@ export class SimulatedRing {
     return {
       disconnect,
       writeBytes: async (packet) => {
-        if (!this.isConnected || packet.length > MAX_PACKET_LENGTH)
+        if (!this.isConnected || packet.length > MAX_PACKET_LENGTH) {
           throw new Error(
             `Invalid write: isConnected=${this.isConnected}, length=${packet.length}`,
           );
+        }
         receivedBytes = concatBytes([receivedBytes, packet]);
         const request = parseFrame('request', receivedBytes);
         if (!request) return;
@@ -67,9 +68,11 @@ export class SimulatedRing {
           payload: payload ?? encodeUint32(UNSUPPORTED_COMMAND_ERROR),
         };
         const responseBytes = this.interceptResponse(request, encodeFrame('response', response));
-        if (responseBytes)
+        if (responseBytes) {
           splitBytes(responseBytes, MAX_PACKET_LENGTH).forEach((bytes) => channel.onBytes(bytes));
-        else await disconnect();
+        } else {
+          await disconnect();
+        }
       },
     };
   }

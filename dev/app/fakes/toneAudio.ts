@@ -18,9 +18,11 @@ export function buildToneAudio(durationSec: number): Uint8Array<ArrayBuffer> {
     40: sampleCount,
   };
   const uint16Fields = { 20: 1, 22: 1, 32: 1, 34: 8 };
-  for (const [offset, value] of Object.entries(uint32Fields))
+  for (const [offset, value] of Object.entries(uint32Fields)) {
     view.setUint32(Number(offset), value, true);
-  for (const [offset, value] of Object.entries(uint16Fields))
+  }
+  for (const [offset, value] of Object.entries(uint16Fields)) {
     view.setUint16(Number(offset), value, true);
+  }
   return bytes;
 }

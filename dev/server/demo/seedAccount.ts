@@ -79,10 +79,11 @@ export async function seedAccount(
         tableName,
         diary[tableName].slice(offset, offset + batchSize),
       );
-      if (rejectedRows[0])
+      if (rejectedRows[0]) {
         throw new Error(
           `Generated row rejected: tableName=${tableName}, reason=${rejectedRows[0].reason}`,
         );
+      }
     }
   }
   for (const { id, durationSec } of memoSchema.array().parse(diary.memos)) {

@@ -51,8 +51,9 @@ export class InMemoryServer {
     if (route === 'POST /auth/verify') return this.verifyCode(body);
 
     const account = this.accountsByToken.get(token);
-    if (!account)
+    if (!account) {
       return [401, { code: 'unauthorized', message: 'Missing or invalid Bearer token' }];
+    }
     const notFoundReply: Reply = [404, { code: 'not_found', message: `${route} not found` }];
     switch (route) {
       case 'POST /auth/sign-out':
@@ -87,8 +88,9 @@ export class InMemoryServer {
 
   private verifyCode(body: unknown): Reply {
     const { email, code } = codeVerificationSchema.parse(body);
-    if (this.codesByEmail.get(email) !== code)
+    if (this.codesByEmail.get(email) !== code) {
       return [401, { code: 'invalid_code', message: 'Wrong or expired code' }];
+    }
     const account = this.accountsByEmail.get(email) ?? {
       id: randomUUID(),
       email,

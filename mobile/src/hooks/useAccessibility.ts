@@ -4,6 +4,7 @@ import { useServices } from '../contexts/ServicesContext';
 import type { AccessibilitySetting } from '../platform/accessibility';
 
 const MIN_WIDTH_FOR_COLUMNS = 340;
+const MIN_WIDTH_FOR_DECORATION = 250;
 
 export function useAccessibilitySetting(setting: AccessibilitySetting): boolean {
   const { accessibility } = useServices().platform;
@@ -24,4 +25,10 @@ export function useAnnouncement(text: string | null | undefined): void {
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_WIDTH_FOR_COLUMNS;
+}
+
+/** True when a long word needs the whole width of a row. */
+export function useHasLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_WIDTH_FOR_DECORATION;
 }

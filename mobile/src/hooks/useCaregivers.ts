@@ -27,13 +27,14 @@ export function useCaregiverMutations(): CaregiverMutations {
     async addCaregiver(input) {
       await storeCaregiver(await api.sendRequest('POST', '/caregivers', input));
       // Asked now, so that the prompt never appears during a help request.
-      if (help.location.store.getState().permission === 'undetermined')
+      if (help.location.store.getState().permission === 'undetermined') {
         void help.location.requestPermission();
+      }
     },
     editCaregiver: async (id, input) =>
       storeCaregiver(await api.sendRequest('PUT', `/caregivers/${id}`, input)),
     inviteAgain: async (id) =>
-      storeCaregiver(await api.sendRequest('POST', `/caregivers/${id}/invitation`)),
+      storeCaregiver(await api.sendRequest('POST', `/caregivers/${id}/invitation`, {})),
     async removeCaregiver(caregiver) {
       await api.sendRequest('DELETE', `/caregivers/${caregiver.id}`);
       await storeCaregiver({ ...caregiver, deleted: true });

@@ -1,8 +1,8 @@
 import { useEffect, useId } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
-export function useKeepAwake(): void {
+export function useKeepAwake(isEnabled = true): void {
   const { display } = useServices().platform;
   const tag = useId();
-  useEffect(() => display.keepAwake(tag), [display, tag]);
+  useEffect(() => (isEnabled ? display.keepAwake(tag) : undefined), [display, isEnabled, tag]);
 }

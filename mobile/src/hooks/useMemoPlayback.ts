@@ -36,6 +36,7 @@ export function useMemoPlayback(memo: Memo): MemoPlayback {
 
   const openAction = useAction(async () => {
     const uri = fileStore.getUri(await ensureMemoFile(services, memo));
+    services.liveAudio.releaseAudioSession();
     const openedPlayback = await audioPlayer.openSource({ uri }, handleStatus);
     if (!isMounted.current) return openedPlayback.close();
     playback.current = openedPlayback;

@@ -10,7 +10,7 @@ import { useProfile, useUpdateProfile } from './useProfile';
 
 /** Asks once when the phone's zone differs from the profile's. It never switches by itself. */
 export function useTimeZonePrompt(): void {
-  const { appLock, platform } = useServices();
+  const { appLock, dialogs, platform } = useServices();
   const isLocked = useStore(appLock.store, (state) => state.isLocked);
   const isEnabled = useIsFocused() && !isLocked;
   const { timeZone } = useProfile();
@@ -22,7 +22,7 @@ export function useTimeZonePrompt(): void {
     if (phoneTimeZone === promptedTimeZone) return;
     setPromptedTimeZone(phoneTimeZone);
     if (haveSameOffsets(phoneTimeZone, timeZone, platform.clock.getNow())) return;
-    const choice = await platform.dialogs.chooseAction({
+    const choice = await dialogs.chooseAction({
       title: `Switch to ${formatTimeZone(phoneTimeZone)}?`,
       message: `Your phone is on ${formatTimeZone(phoneTimeZone)}, and your dose times follow ${formatTimeZone(timeZone)}. You can change this later in Settings.`,
       actions: [{ label: 'Switch' }],

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Logo } from '../components/common/Logo';
@@ -8,40 +8,73 @@ import { useDeviceState } from '../hooks/useDeviceState';
 import { LockScreen } from '../screens/lock/LockScreen';
 import { UnlockCodeScreen } from '../screens/lock/UnlockCodeScreen';
 import { emergencyScreens } from './emergencyScreens';
+import { signInScreens } from './onboardingScreens';
 import { Stack } from './routes';
 import { StackContainer } from './StackContainer';
+
+const lockStack = (
+  <StackContainer key="lock" timerParent="Lock">
+    <Stack.Screen
+      name="Lock"
+      component={LockScreen}
+      options={{ title: 'Evenkeel', headerShown: false }}
+    />
+    <Stack.Screen
+      name="UnlockCode"
+      component={UnlockCodeScreen}
+      options={{ title: 'Check your email' }}
+    />
+    {emergencyScreens}
+  </StackContainer>
+);
+
+const expiredSessionStack = (
+  <StackContainer key="expiredSession" timerParent="SignIn">
+    {signInScreens}
+    {emergencyScreens}
+  </StackContainer>
+);
+
+function useOverlayStack(): ReactElement | null {
+  const { api, appLock } = useServices();
+  const { token } = useStore(api.session);
+  const { isLocked } = useStore(appLock.store);
+  const [profile] = useDeviceState('profile');
+  if (!profile) return null;
+  if (isLocked) return lockStack;
+  return token ? null : expiredSessionStack;
+}
 
 interface PrivacyOverlaysProps {
   children: ReactNode;
 }
 
-/** The app lock and the app-switcher cover. `children` stay mounted, so an open form keeps its text. */
+/**
+ * The app lock, the sign-in after an expired session, and the app-switcher cover. `children` stay
+ * mounted, so an open form keeps its text.
+ */
 export function PrivacyOverlays({ children }: PrivacyOverlaysProps): ReactElement {
   const backgroundColor = useColors().background;
-  const { isLocked, isCovered } = useStore(useServices().appLock.store);
-  const [profile] = useDeviceState('profile');
-  const isLockShown = isLocked && profile !== null;
+  const { appLock, platform } = useServices();
+  const { isCovered } = useStore(appLock.store);
+  const [isAppLockEnabled] = useDeviceState('isAppLockEnabled');
+  const overlayStack = useOverlayStack();
+  useEffect(
+    () => platform.display.setCaptureBlocked(isAppLockEnabled),
+    [platform, isAppLockEnabled],
+  );
   return (
     <>
-      <View aria-hidden={isLockShown} style={[styles.content, isLockShown && styles.hidden]}>
+      {/* Not collapsable, or hiding it would detach the native stack inside. */}
+      <View
+        collapsable={false}
+        aria-hidden={overlayStack !== null}
+        style={[styles.content, overlayStack && styles.hidden]}
+      >
         {children}
       </View>
-      {isLockShown && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
-          <StackContainer timerParent="Lock">
-            <Stack.Screen
-              name="Lock"
-              component={LockScreen}
-              options={{ title: 'Evenkeel', headerShown: false }}
-            />
-            <Stack.Screen
-              name="UnlockCode"
-              component={UnlockCodeScreen}
-              options={{ title: 'Check your email' }}
-            />
-            {emergencyScreens}
-          </StackContainer>
-        </View>
+      {overlayStack && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>{overlayStack}</View>
       )}
       {isCovered && (
         <View

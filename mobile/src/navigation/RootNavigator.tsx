@@ -8,23 +8,17 @@ import { onboardingScreens, signInScreens, verifyPhoneScreen } from './onboardin
 import { StackContainer } from './StackContainer';
 
 export function RootNavigator(): ReactElement {
-  const { api } = useServices();
-  const { token } = useStore(api.session);
+  const { token } = useStore(useServices().api.session);
   const [profile] = useDeviceState('profile');
   const [isTextConsentPending] = useDeviceState('isTextConsentPending');
 
-  if (!token)
-    return (
-      <StackContainer key="signIn">
-        {signInScreens}
-        {emergencyScreens}
-      </StackContainer>
-    );
+  if (!profile && !token) return <StackContainer key="signIn">{signInScreens}</StackContainer>;
   if (!profile) return <StackContainer key="onboarding">{onboardingScreens}</StackContainer>;
-  if (isTextConsentPending)
+  if (isTextConsentPending) {
     return <StackContainer key="consent">{verifyPhoneScreen}</StackContainer>;
+  }
   return (
-    <StackContainer key="main" timerParent="Tabs">
+    <StackContainer key={profile.id} timerParent="Tabs">
       {mainScreens}
       {verifyPhoneScreen}
       {emergencyScreens}

@@ -10,7 +10,7 @@ import { Stack } from './routes';
 interface StackContainerProps {
   children: ReactNode;
   /** The screen above which a running seizure timer reopens when the stack mounts. */
-  timerParent?: 'Tabs' | 'Lock';
+  timerParent?: 'Tabs' | 'Lock' | 'SignIn';
 }
 
 /** A themed native stack around the screens in `children`. */

@@ -44,7 +44,7 @@ type StackParamList = {
 
   Memos: undefined;
   Memo: { memoId: string };
-  RecordMemo: undefined;
+  RecordMemo: { memoId: string } | undefined;
   Report: undefined;
 
   Sleep: undefined;

@@ -7,6 +7,7 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   /** A `LocalDate` or a `LocalTime`, according to `mode`. */
   value: string;
+  maxDate?: string;
   onChange(value: string): void;
   onClose(): void;
 }
@@ -16,6 +17,10 @@ const TIME_ZONE_NAME = 'UTC';
 
 function toUtcDate({ mode, value }: DateTimePickerProps): Date {
   return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+}
+
+function getMaximumDate({ maxDate }: DateTimePickerProps): Date | undefined {
+  return maxDate ? new Date(`${maxDate}T12:00:00Z`) : undefined;
 }
 
 function reportChange({ mode, onChange }: DateTimePickerProps, date: Date): void {
@@ -30,6 +35,7 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
       locale="en-US"
       timeZoneName={TIME_ZONE_NAME}
       value={toUtcDate(props)}
+      maximumDate={getMaximumDate(props)}
       onValueChange={(_event, date) => reportChange(props, date)}
     />
   );
@@ -43,6 +49,7 @@ function AndroidPicker(props: DateTimePickerProps): null {
       is24Hour: false,
       timeZoneName: TIME_ZONE_NAME,
       value: toUtcDate(props),
+      maximumDate: getMaximumDate(props),
       onDismiss: props.onClose,
       onValueChange(_event, date) {
         props.onClose();

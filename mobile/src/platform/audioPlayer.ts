@@ -48,8 +48,9 @@ export const expoAudioPlayer: AudioPlayer = {
       onStatus({ state: getPlaybackState(status), positionSec: status.currentTime }),
     );
     // Without lock-screen controls, Android stops background playback after three minutes.
-    if (lockScreenTitle)
+    if (lockScreenTitle) {
       player.setActiveForLockScreen(true, { title: lockScreenTitle, artist: 'Evenkeel' });
+    }
     return {
       play: () => player.play(),
       pause: () => player.pause(),

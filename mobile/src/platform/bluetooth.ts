@@ -78,8 +78,9 @@ export const blePlxBluetooth: Bluetooth = {
   getAccess,
 
   async requestAccess() {
-    if (Platform.OS === 'android')
+    if (Platform.OS === 'android') {
       await PermissionsAndroid.requestMultiple(listAndroidPermissions());
+    }
     return getAccess();
   },
 

@@ -66,8 +66,9 @@ export function createApiClient({
     const { token } = session.getState();
     const { status, json } = await fetchJson(method, path, body, timeoutMs);
     // A late response must not write one account's rows into the next account's database.
-    if (token !== session.getState().token)
+    if (token !== session.getState().token) {
       throw new NetworkError(`${method} ${path} outlived its session`);
+    }
     if (status < 400) return json as Result;
 
     const error = new ApiError(status, apiErrorSchema.safeParse(json).data?.code ?? 'unknown');

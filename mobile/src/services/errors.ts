@@ -42,11 +42,13 @@ export function describeError(
   fallbackMessage = "That didn't work, and nothing was changed. Please try again.",
 ): string {
   if (error instanceof UserFacingError) return error.message;
-  if (error instanceof NetworkError)
+  if (error instanceof NetworkError) {
     return "We couldn't reach Evenkeel. Check your connection and try again.";
-  if (error instanceof ApiError)
+  }
+  if (error instanceof ApiError) {
     return (
       MESSAGES_BY_API_CODE[error.code] ?? 'Evenkeel had a problem. Please try again in a moment.'
     );
+  }
   return fallbackMessage;
 }

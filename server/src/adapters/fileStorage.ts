@@ -13,7 +13,8 @@ export interface StoredFile {
 export interface FileStorage {
   /** Atomic: if `content` throws, nothing is stored and an earlier file stays. */
   writeFile(filePath: string, content: AsyncIterable<Uint8Array>): Promise<void>;
-  openFile(filePath: string): Promise<StoredFile>;
+  /** Null if the file does not exist. */
+  openFile(filePath: string): Promise<StoredFile | null>;
   /** Removes a file or a whole directory, if it exists. */
   removePath(targetPath: string): Promise<void>;
   /** Removes what killed processes left of their uploads. */
@@ -39,7 +40,12 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
     },
 
     async openFile(filePath) {
-      const handle = await open(path.join(rootDirectory, filePath));
+      const handle = await open(path.join(rootDirectory, filePath)).catch(
+        (error: NodeJS.ErrnoException) => {
+          if (error.code !== 'ENOENT') throw error;
+        },
+      );
+      if (!handle) return null;
       const { size } = await handle.stat();
       return { stream: handle.createReadStream(), byteCount: size };
     },

@@ -7,6 +7,8 @@ export interface SmsSendOptions {
 }
 
 export interface SmsSender {
+  /** The most normal texts to send at once. More would time out in a queue and be sent twice. */
+  readonly maxConcurrentSendCount?: number;
   /** Resolves to `failed` for a final refusal. Rejects when a later attempt could succeed. */
   send(to: string, body: string, options: SmsSendOptions): Promise<SmsSendStatus>;
 }

@@ -19,7 +19,7 @@ runCommand(async () => {
   }
   const config = parseConfig(databaseConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL, process.stderr);
-  const db = connectDatabase(config.DATABASE_URL, 2, logger);
+  const db = connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase({ db, logger });
 
   const kits = Array.from({ length: kitCount }, generateKitSecrets);

@@ -1,6 +1,7 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
 /** A connection pool or a transaction. */
@@ -13,12 +14,12 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export function connectDatabase(
   databaseUrl: string,
-  maxConnectionCount: number,
   logger: Logger,
+  limits: Pick<PoolConfig, 'max' | 'query_timeout' | 'lock_timeout'> = {},
 ): PooledDatabase {
   const pool = new Pool({
     connectionString: databaseUrl,
-    max: maxConnectionCount,
+    ...limits,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
@@ -41,9 +42,13 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    return await drizzle(client, { casing: 'snake_case' }).transaction(callback);
-  } finally {
+    const result = await drizzle(client, { casing: 'snake_case' }).transaction(callback);
     client.release();
+    return result;
+  } catch (error) {
+    // A query that timed out is still pending on its connection, so that one is not reused.
+    client.release(error instanceof DrizzleQueryError);
+    throw error;
   }
 }
 

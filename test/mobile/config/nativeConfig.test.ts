@@ -36,6 +36,8 @@ test('iOS explains exactly the permissions that the app uses', () => {
       'Evenkeel shares where you are with your caregivers, only when you ask for help.',
     NSMicrophoneUsageDescription:
       'Evenkeel uses the microphone only while you record a voice memo.',
+    // expo-location links Core Motion, and App Store Connect refuses a build without this text.
+    NSMotionUsageDescription: 'Evenkeel does not read your motion activity.',
     // Expo adds this wherever expo-dev-client is installed, with a build phase that strips it from releases.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });
@@ -75,6 +77,10 @@ test('Android declares exactly the permissions that the app uses, none capped by
     'USE_FINGERPRINT',
     'VIBRATE',
   ]);
+});
+
+test('Android declares no permission a second time', () => {
+  expect(manifest['uses-permission-sdk-23']).toBeUndefined();
 });
 
 test('Android backs nothing up', () => {

@@ -5,6 +5,7 @@ import {
   expectText,
   openTab,
   pressButton,
+  pressDialogButton,
   pressLabel,
   pressText,
 } from '../../support/interactions';
@@ -103,4 +104,14 @@ test('the app switcher shows a cover', async () => {
   phone.lifecycle.setValue('inactive');
 
   expect(await screen.findByTestId('app-switcher-cover')).toBeOnTheScreen();
+});
+
+test('a dialog that was open when the app locked cannot be confirmed', async () => {
+  await pressText('Sign out');
+  await lockApp();
+
+  await pressDialogButton('Sign out');
+  await pressButton('Unlock');
+
+  await expectText('Export all data');
 });

@@ -211,3 +211,14 @@ test("offers to switch to the phone's time zone only once", async () => {
   await expectText('No seizures logged yet');
   await expectNoText('Switch to Central Time?');
 });
+
+test('the start date cannot move past doses that are already history', async () => {
+  await openHomeWithMedication('2027-02-06 12:00');
+  await openMedicationPage();
+  await pressButton('Edit medication');
+
+  await pickDateTime('Start date', '2027-02-10');
+  await pressButton('Save medication');
+
+  await expectText(/You have already started this/);
+});

@@ -166,3 +166,17 @@ test('a token that survived a reinstall is not used', async () => {
   await expectText('Welcome to Evenkeel');
   await expectNoText(/Good morning/);
 });
+
+test('a form that was open when the session expired keeps its text', async () => {
+  const { phone, user } = await renderSignedInApp(server);
+  await pressLabel('Add seizure');
+  await enterText('Seconds', '45');
+  await sendRequest(server, 'POST', '/auth/sign-out', {
+    token: phone.secureStore.secrets.get('sessionToken'),
+  });
+  phone.lifecycle.setValue('active');
+
+  await signInAs(user.email);
+
+  expect(await screen.findByLabelText('Seconds')).toHaveDisplayValue('45');
+});

@@ -143,3 +143,14 @@ test('deleting asks first and removes the seizure', async () => {
   await expectText('Your diary is empty');
   await expectNoText('Focal');
 });
+
+test('a memo that is recorded from the form is linked', async () => {
+  await openNewSeizure();
+  await pressText('Notes and more');
+
+  await pressButton('Record a memo');
+  await pressButton('Done');
+  await pressButton('Save memo');
+
+  expect(await screen.findByLabelText('Linked memo: Memo, Feb 1 at 7:00 AM')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   expectNoText,
   expectText,
+  goBack,
   openTab,
   pressButton,
   pressDialogButton,
@@ -82,4 +83,15 @@ test('a discarded timer leaves nothing on Home', async () => {
 
   await expectText('No seizures logged yet');
   await expectNoText(/timer is running|timed seizure/);
+});
+
+test('leaving the form can keep the draft for later', async () => {
+  await startTimer();
+  await pressButton('Stop and log');
+  await expectText('Save seizure');
+
+  goBack();
+  await pressDialogButton('Log later');
+
+  await expectText('Log your timed seizure');
 });

@@ -56,7 +56,7 @@ test('marks the start of a medication', async () => {
     schedule: { effectiveAt: parseLocalTime('2027-01-20 07:00') },
   });
 
-  await openTrends({ user });
+  await openTrends({ user, rows: { seizures: [buildSeizure()] } });
 
   await expectText(/Jan 20, Levetiracetam: Started at 500 mg a day/);
 });

@@ -108,8 +108,9 @@ test('two phones and the server each plan the same 14 doses', async () => {
   const serverPlan = await listServerPlan();
 
   expect(serverPlan).toHaveLength(14);
-  for (const device of devices)
+  for (const device of devices) {
     expect(await listPhonePlan(device, '2027-01-01')).toEqual(serverPlan);
+  }
 });
 
 test('a dose taken offline while another phone moves its time is one taken dose', async () => {
@@ -122,8 +123,9 @@ test('a dose taken offline while another phone moves its time is one taken dose'
   await editMedication(secondDevice, { slots: buildSlotValues(['09:00']) });
   await syncPhones(firstDevice, secondDevice);
 
-  for (const device of [firstDevice, secondDevice])
+  for (const device of [firstDevice, secondDevice]) {
     expect(await listDayDoses(device)).toMatchObject([{ status: 'taken' }]);
+  }
 });
 
 test('a stop that syncs days late leaves no missed dose on any phone', async () => {
@@ -139,8 +141,9 @@ test('a stop that syncs days late leaves no missed dose on any phone', async () 
   await setActive(firstDevice, true);
   await syncPhones(firstDevice, secondDevice);
 
-  for (const device of [firstDevice, secondDevice])
+  for (const device of [firstDevice, secondDevice]) {
     expect(await countRecentDoses(device)).toMatchObject({ missed: 0 });
+  }
 });
 
 test('extending an end date that has passed adds no missed doses for the gap', async () => {
@@ -152,6 +155,18 @@ test('extending an end date that has passed adds no missed doses for the gap', a
 
   expect(await countRecentDoses(device)).toMatchObject({ missed: 2 });
   expect(await listDayDoses(device, '2027-02-10')).toMatchObject([{ status: 'due' }]);
+});
+
+test('resuming after an end date that was entered afterward adds no missed doses', async () => {
+  await addMedication(user);
+  const device = await signInPhone(user);
+  setLocalTime('2027-02-03 12:00');
+  await editMedication(device, { endDate: '2027-02-01' });
+  setLocalTime('2027-02-20 12:00');
+
+  await setActive(device, true);
+
+  expect(await countRecentDoses(device)).toMatchObject({ missed: 1 });
 });
 
 test('doses are missed by the clock, with no server involved', async () => {

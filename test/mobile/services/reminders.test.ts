@@ -33,8 +33,9 @@ function listNotificationTimes(titlePattern = /^Time for/) {
 }
 
 test('4 medications at the same 3 times make 21 notifications for 7 days', async () => {
-  for (const name of ['A', 'B', 'C', 'D'])
+  for (const name of ['A', 'B', 'C', 'D']) {
     await addMedication(user, { name, times: ['08:00', '14:00', '20:00'] });
+  }
 
   await openApp();
 

@@ -83,10 +83,11 @@ describe('one session results from', () => {
     devices.forEach(({ platform }) => platform.network.setValue(true));
     for (const { sync } of [...devices, ...devices, device]) await sync.requestSync();
 
-    for (const services of devices)
+    for (const services of devices) {
       expect(await listSessions(services)).toMatchObject([
         { start: NIGHT.start, validSec: 7 * 3600 },
       ]);
+    }
   });
 });
 

@@ -58,8 +58,9 @@ async function applyStep(device, step) {
       ? buildSeizure()
       : rows[step.targetIndex % rows.length];
   await saveLocalRow(device, 'seizures', { ...row, notes: randomUUID() });
-  if (step.action === 'delete')
+  if (step.action === 'delete') {
     await device.database.write((transaction) => deleteRow(transaction, 'seizures', row.id));
+  }
   const [[updatedAt, deleted, notes]] = await device.platform.sqlite.executeQuery(
     'select updatedAt, deleted, notes from seizures where id = ?',
     [row.id],
@@ -86,13 +87,15 @@ test('three devices converge on the latest version of every row', async () => {
 
       const versions = [];
       for (const step of steps) versions.push(await applyStep(devices[step.deviceIndex], step));
-      for (const device of [...devices, ...devices])
+      for (const device of [...devices, ...devices]) {
         await syncWithFault(device, { action: 'sync' });
+      }
       devices.forEach((device) => device.stopServices());
 
       const serverRows = await user.pullRows('seizures');
-      for (const device of devices)
+      for (const device of devices) {
         expect(toNotesById(await listSeizures(device))).toEqual(toNotesById(serverRows));
+      }
       for (const version of versions.filter(Boolean)) {
         const { id, updatedAt, deleted, notes } = serverRows.find((row) => row.id === version.id);
         expect(updatedAt >= version.updatedAt).toBe(true);

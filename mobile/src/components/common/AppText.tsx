@@ -4,6 +4,9 @@ import type { ColorName } from '../../constants/colors';
 import { TEXT_STYLES, type TextVariant } from '../../constants/typography';
 import { useColors } from '../../contexts/ThemeContext';
 
+// Text that is large already grows less, so that its words still fit on a line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.5 };
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -20,7 +23,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' ? 1.25 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         TEXT_STYLES[variant],
         styles.text,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useAccessibility';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
@@ -39,10 +40,11 @@ export function ListRow({
     styles.content,
     { flexBasis: MIN_CONTENT_WIDTH * useWindowDimensions().fontScale },
   ];
+  const hasLargeText = useHasLargeText();
   const hasChevron = onPress && accessory === undefined && !actions;
   const content = (
     <>
-      {icon && <IconBadge name={icon} color={iconColor} />}
+      {icon && !hasLargeText && <IconBadge name={icon} color={iconColor} />}
       <View style={styles.text}>
         <AppText variant="strong">{title}</AppText>
         {detail ? <Caption>{detail}</Caption> : null}

@@ -31,12 +31,13 @@ export function Notice({ text, tone = 'info', icon, onPress }: NoticeProps): Rea
       </AppText>
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible role={isWarning ? 'alert' : undefined} style={style}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable onPress={onPress} style={style}>
       {content}

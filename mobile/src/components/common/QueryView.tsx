@@ -13,7 +13,7 @@ interface QueryViewProps<Data> {
 /** Renders a query's data, its error, or a static skeleton while it loads. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   const backgroundColor = useColors().surface;
-  if (query.isError)
+  if (query.isError) {
     return (
       <Notice
         tone="warning"
@@ -21,7 +21,8 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
         onPress={query.refetch}
       />
     );
-  if (query.data === undefined)
+  }
+  if (query.data === undefined) {
     return (
       <View
         accessible
@@ -30,6 +31,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
         style={[styles.skeleton, { backgroundColor }]}
       />
     );
+  }
   return children(query.data);
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useColors } from '../../contexts/ThemeContext';
+import { useHasLargeText } from '../../hooks/useAccessibility';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -27,6 +28,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   const { haptics } = useServices().platform;
+  const hasLargeText = useHasLargeText();
   function selectOption(option: Option<Value>): void {
     haptics.playEffect('selection');
     onChange(option.value);
@@ -46,7 +48,11 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             aria-label={option.accessibilityLabel ?? option.label}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.brand }]}
+            style={[
+              styles.segment,
+              { flexBasis: hasLargeText ? 'auto' : 0 },
+              isSelected && { backgroundColor: colors.brand },
+            ]}
           >
             <AppText
               variant="strong"
@@ -64,6 +70,6 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADIUS.control },
-  segment: { flex: 1, padding: SPACING.xs, borderRadius: RADIUS.control },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control },
+  segment: { flexGrow: 1, padding: SPACING.xs, borderRadius: RADIUS.control },
 });

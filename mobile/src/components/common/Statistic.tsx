@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -13,7 +13,7 @@ interface StatisticProps {
 
 export function Statistic({ value, label, color, isCentered }: StatisticProps): ReactElement {
   return (
-    <View accessible aria-label={`${value}, ${label}`}>
+    <View accessible aria-label={`${value}, ${label}`} style={styles.statistic}>
       <AppText variant="title" color={color} isCentered={isCentered}>
         {value}
       </AppText>
@@ -21,3 +21,5 @@ export function Statistic({ value, label, color, isCentered }: StatisticProps): 
     </View>
   );
 }
+
+const styles = StyleSheet.create({ statistic: { maxWidth: '100%' } });

@@ -11,9 +11,10 @@ interface TimedRowProps extends RowContent {
 
 /** A row with a time at its end, or in its detail when the row is narrow. */
 export function TimedRow({ timeText, ...rowProps }: TimedRowProps): ReactElement {
-  if (useIsNarrowLayout())
+  if (useIsNarrowLayout()) {
     return (
       <ListRow {...rowProps} detail={joinDetails([timeText, rowProps.detail])} accessory={null} />
     );
+  }
   return <ListRow {...rowProps} accessory={<Caption>{timeText}</Caption>} />;
 }

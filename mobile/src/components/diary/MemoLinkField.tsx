@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
+import { useServices } from '../../contexts/ServicesContext';
 import { useMemos, useVoiceMemo } from '../../hooks/useMemos';
 import type { SeizureFormValues } from '../../services/forms/seizureFormSchema';
 import { Button } from '../common/Button';
-import { NO_LINK_OPTION, SelectField } from '../forms/SelectField';
+import { Field } from '../forms/Field';
+import { Select } from '../forms/Select';
+import { NO_LINK_OPTION } from '../forms/SelectField';
 
 interface MemoLinkFieldProps {
   control: Control<SeizureFormValues>;
@@ -12,22 +15,32 @@ interface MemoLinkFieldProps {
 
 export function MemoLinkField({ control }: MemoLinkFieldProps): ReactElement {
   const { navigate } = useNavigation();
-  const memoId = useWatch({ control, name: 'memoId' });
+  const { generateId } = useServices().platform;
+  const {
+    field: { value: memoId, onChange },
+  } = useController({ control, name: 'memoId' });
   const { data: latestMemos = [] } = useMemos();
   const { data: linkedMemo } = useVoiceMemo(memoId);
   const memos =
     linkedMemo && !latestMemos.some(({ id }) => id === linkedMemo.id)
       ? [...latestMemos, linkedMemo]
       : latestMemos;
+
+  function recordLinkedMemo(): void {
+    const newMemoId = generateId();
+    onChange(newMemoId);
+    navigate('RecordMemo', { memoId: newMemoId });
+  }
+
   return (
-    <>
-      <SelectField
-        control={control}
-        name="memoId"
+    <Field label="Linked memo">
+      <Select
+        value={linkedMemo ? memoId : ''}
+        onChange={onChange}
         label="Linked memo"
         options={[NO_LINK_OPTION, ...memos.map(({ id, title }) => ({ value: id, label: title }))]}
       />
-      {memoId ? (
+      {linkedMemo ? (
         <Button
           variant="secondary"
           isCompact
@@ -40,10 +53,10 @@ export function MemoLinkField({ control }: MemoLinkFieldProps): ReactElement {
           variant="secondary"
           isCompact
           icon="mic-outline"
-          label="Record one to link"
-          onPress={() => navigate('RecordMemo')}
+          label="Record a memo"
+          onPress={recordLinkedMemo}
         />
       )}
-    </>
+    </Field>
   );
 }

@@ -37,7 +37,7 @@ export function ChecklistRow({ dose }: ChecklistRowProps): ReactElement {
 
   const title = formatDoseTitle(dose);
   function renderActions(): ReactNode {
-    if (canUndo)
+    if (canUndo) {
       return (
         <Button
           variant="plain"
@@ -47,6 +47,7 @@ export function ChecklistRow({ dose }: ChecklistRowProps): ReactElement {
           onPress={() => markAction.run('due')}
         />
       );
+    }
     if (dose.status !== 'due' || dose.scheduledAt > now) return null;
     return (
       <>

@@ -6,12 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useToday } from '../../hooks/useClock';
 import { useDoseCountsByDate } from '../../hooks/useDoses';
+import { Legend } from '../charts/Legend';
 import { AppText } from '../common/AppText';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Row';
 import { CalendarDay, FINISHED_STATUSES } from './CalendarDay';
 import { DOSE_STATUSES } from './describeDose';
 
@@ -72,18 +71,7 @@ export function DoseCalendar({
           </View>
         ))}
       </View>
-      <Row justify="center">
-        {FINISHED_STATUSES.map((status) => (
-          <View key={status} style={styles.legendItem}>
-            <Icon
-              name={DOSE_STATUSES[status].icon}
-              color={DOSE_STATUSES[status].iconColor}
-              size={16}
-            />
-            <Caption>{DOSE_STATUSES[status].label}</Caption>
-          </View>
-        ))}
-      </Row>
+      <Legend items={FINISHED_STATUSES.map((status) => DOSE_STATUSES[status])} />
     </Card>
   );
 }
@@ -94,10 +82,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // Just under a seventh, so that rounding never wraps a week early.
   cell: { width: '14.28%' },
-  legendItem: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginHorizontal: SPACING.xs,
-  },
 });

@@ -25,7 +25,7 @@ export function DoseChecklist(): ReactElement {
         <ListRow
           icon="add"
           title="Add a medication"
-          detail="Get reminders and check off each dose"
+          detail="Get a reminder for each dose"
           onPress={() => navigate('MedicationForm', {})}
         />
       </ListGroup>

@@ -19,21 +19,23 @@ export const DOSE_STATUSES: Record<
 export function describeDose(dose: Dose): RowContent {
   const { label, icon, iconColor } = DOSE_STATUSES[dose.status];
   const title = formatDoseTitle(dose);
-  if (dose.slotId === null)
+  if (dose.slotId === null) {
     return {
       icon: 'medkit-outline',
       iconColor,
       title,
       detail: dose.seizureId ? 'Rescue dose' : 'Taken as needed',
     };
+  }
   return { icon, iconColor, title, detail: label };
 }
 
 export function describeDoseWithTime(dose: Dose, now: Timestamp, timeZone: string): RowContent {
   const content = describeDose(dose);
   const timeText = formatTime(dose.scheduledAt, timeZone);
-  if (dose.status === 'due' && dose.scheduledAt > now)
+  if (dose.status === 'due' && dose.scheduledAt > now) {
     return { ...content, icon: 'ellipse-outline', iconColor: 'textMuted', detail: timeText };
+  }
   const statusText =
     dose.status === 'taken' && dose.slotId && dose.actedAt
       ? `Taken at ${formatTime(dose.actedAt, timeZone)}`

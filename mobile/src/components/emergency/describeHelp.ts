@@ -43,7 +43,7 @@ function formatNames(
 /** One line for the Diary. */
 export function summarizeHelpRequest(request: HelpRequest, caregivers: Caregiver[]): string {
   if (request.historyOnly) return NOT_SENT.title;
-  if (request.deliveries.length === 0) return 'Undone before it was sent';
+  if (request.deliveries.length === 0) return 'Canceled before Evenkeel sent it';
   const deliveredNames = formatNames(
     request,
     caregivers,
@@ -79,12 +79,13 @@ function describeOpenRequest(
       message: 'Text or call from your phone below.',
     };
   }
-  if (isDelayed)
+  if (isDelayed) {
     return {
       ...FAILURE_ICON,
       title: 'Not delivered yet',
       message: 'This is taking longer than usual. Text or call from your phone below.',
     };
+  }
   return { ...SENDING, message: 'Evenkeel has it, and sends it even if your phone turns off.' };
 }
 
@@ -108,7 +109,7 @@ export function describeHelpState(
       ...FAILURE_ICON,
       title: 'Not sent yet',
       message:
-        "We can't reach Evenkeel. Press Send in your messaging app, or call. Airplane mode blocks texts and calls too.",
+        "Evenkeel couldn't send it. Press Send in your messaging app, or call. Airplane mode blocks texts and calls too.",
     };
   }
   if (!request) return pendingAction?.type === 'record' ? NOT_SENT : SENDING;

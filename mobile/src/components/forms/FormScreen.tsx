@@ -26,7 +26,7 @@ interface FormScreenProps<Values extends FieldValues> {
   /** Replaces going back after a save. */
   onSaved?(): void;
   deletion?: Deletion | null;
-  /** Set when the form starts from an unsaved draft, which leaving discards. */
+  /** Set when the form starts from an unsaved draft, which leaving can keep or discard. */
   onDiscardDraft?(): void;
 }
 
@@ -41,10 +41,10 @@ export function FormScreen<Values extends FieldValues>({
   deletion,
   onDiscardDraft,
 }: FormScreenProps<Values>): ReactElement {
-  const { platform, toastStore } = useServices();
+  const { dialogs, platform, toastStore } = useServices();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const allowExit = useDiscardGuard(isDirty || !!onDiscardDraft, onDiscardDraft);
+  const allowExit = useDiscardGuard(isDirty, onDiscardDraft);
   // A shaking finger can press again before the button is disabled, or while the screen closes.
   const hasStartedSave = useRef(false);
 
@@ -66,7 +66,7 @@ export function FormScreen<Values extends FieldValues>({
 
   const deleteAction = useAction(
     async ({ label, message, confirmLabel = 'Delete', onDelete }: Deletion) => {
-      const choice = await platform.dialogs.chooseAction({
+      const choice = await dialogs.chooseAction({
         title: `${label}?`,
         message,
         actions: [{ label: confirmLabel, isDestructive: true }],

@@ -32,6 +32,8 @@ export function Input({ label, suffix, hasError, ...inputProps }: InputProps): R
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.brand}
         maxFontSizeMultiplier={2}
+        // iOS does not lift an input that scrolls by itself above the keyboard.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
@@ -62,7 +64,6 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 2 * MIN_TOUCH_SIZE,
-    maxHeight: 5 * MIN_TOUCH_SIZE,
     textAlignVertical: 'top',
   },
   suffix: { paddingRight: SPACING.md, marginLeft: -SPACING.sm },

@@ -58,8 +58,20 @@ export function PeriodPicker<Preset extends number | null>({
       {isCustom && (
         <DateTimeInputs
           inputs={[
-            { label: 'From', mode: 'date', value: range.startDate, onChange: changeStartDate },
-            { label: 'To', mode: 'date', value: range.endDate, onChange: changeEndDate },
+            {
+              label: 'From',
+              mode: 'date',
+              value: range.startDate,
+              maxDate: today,
+              onChange: changeStartDate,
+            },
+            {
+              label: 'To',
+              mode: 'date',
+              value: range.endDate,
+              maxDate: today,
+              onChange: changeEndDate,
+            },
           ]}
         />
       )}

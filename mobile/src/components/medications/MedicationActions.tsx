@@ -17,13 +17,13 @@ interface MedicationActionsProps {
 
 export function MedicationActions({ medication, isStopped }: MedicationActionsProps): ReactElement {
   const navigation = useNavigation();
-  const { dialogs } = useServices().platform;
+  const { dialogs } = useServices();
   const { setActive, deleteMedication } = useMedicationMutations();
 
   const resumeAction = useAction(() => setActive(medication, true));
   const stopAction = useAction(async () => {
     const choice = await dialogs.chooseAction({
-      title: `Stop ${medication.name}?`,
+      title: 'Stop this medication?',
       message:
         'Its reminders and planned dose changes end. Its history stays, and you can resume it.',
       actions: [{ label: 'Stop' }],
@@ -32,7 +32,7 @@ export function MedicationActions({ medication, isStopped }: MedicationActionsPr
   });
   const deleteAction = useAction(async () => {
     const choice = await dialogs.chooseAction({
-      title: `Delete ${medication.name}?`,
+      title: 'Delete this medication?',
       message:
         'This removes its schedule and all its doses from your diary and reports. Linked side effects stay. A stopped medication keeps its history.',
       actions: isStopped ? [DELETE] : [STOP_INSTEAD, DELETE],

@@ -2,6 +2,7 @@ import { formatMinutesSeconds } from '@evenkeel/domain/format';
 import type { Memo } from '@evenkeel/domain/memos';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAccessibilitySetting } from '../../hooks/useAccessibility';
 import { useMemoPlayback } from '../../hooks/useMemoPlayback';
 import { AppSlider } from '../common/AppSlider';
 import { Button } from '../common/Button';
@@ -16,6 +17,8 @@ interface MemoPlayerProps {
 
 export function MemoPlayer({ memo }: MemoPlayerProps): ReactElement {
   const { state, positionSec, isLoading, togglePlayback, seekTo } = useMemoPlayback(memo);
+  // A screen reader adjusts the slider without a touch that completes.
+  const hasScreenReader = useAccessibilitySetting('screenReader');
   const isPlaying = state === 'playing';
   return (
     <Card>
@@ -25,6 +28,7 @@ export function MemoPlayer({ memo }: MemoPlayerProps): ReactElement {
           value={positionSec}
           maximumValue={memo.durationSec}
           onSlidingComplete={seekTo}
+          onValueChange={hasScreenReader ? seekTo : undefined}
         />
         <Row justify="space-between">
           <Caption>{formatMinutesSeconds(Math.floor(positionSec))}</Caption>

@@ -27,8 +27,9 @@ function createTimeAxis(start: Timestamp, spanSec: number, timeZone: string): XA
     let tick = unitSec - ((Date.parse(start) / SECOND_MS) % unitSec);
     tick <= spanSec;
     tick += stepSec
-  )
+  ) {
     ticks.push(tick);
+  }
   return {
     domain: [0, spanSec],
     ticks: ticks.length > 0 ? ticks : [0],

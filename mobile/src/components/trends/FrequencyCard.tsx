@@ -2,13 +2,19 @@ import { formatCount, formatNumber, formatRate } from '@evenkeel/domain/format';
 import type { PeriodSummary } from '@evenkeel/domain/periodSummary';
 import { formatFrequencyChange } from '@evenkeel/domain/seizureStatistics';
 import type { ReactElement } from 'react';
+import { Legend, type LegendItem } from '../charts/Legend';
 import { WeeklyCountChart } from '../charts/WeeklyCountChart';
 import { AppText } from '../common/AppText';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Statistic } from '../common/Statistic';
+import { StatusMessage } from '../common/StatusMessage';
+
+const LEGEND_ITEMS: LegendItem[] = [
+  { label: 'Per week', icon: 'square', iconColor: 'seizure' },
+  { label: '4-week average', icon: 'remove', iconColor: 'brandText' },
+];
 
 interface FrequencyCardProps {
   summary: PeriodSummary;
@@ -21,6 +27,19 @@ export function FrequencyCard({
   periodName,
 }: FrequencyCardProps): ReactElement {
   const { count, previousCount, weeklyCounts, movingAverages } = seizures;
+  const changeText = formatFrequencyChange(count, previousCount);
+  if (count === 0 && previousCount === 0) {
+    return (
+      <Card>
+        <StatusMessage
+          icon="bar-chart-outline"
+          iconColor="seizure"
+          title={changeText}
+          message={`None were logged in the last ${periodName}, or in the ${periodName} before.`}
+        />
+      </Card>
+    );
+  }
   const chartSummary =
     count === 0
       ? 'No seizures were logged in this period.'
@@ -30,7 +49,7 @@ export function FrequencyCard({
       <Row justify="space-between">
         <Statistic value={formatNumber(count)} label={count === 1 ? 'seizure' : 'seizures'} />
         <Statistic
-          value={formatFrequencyChange(count, previousCount)}
+          value={changeText}
           label={`${formatNumber(previousCount)} in the ${periodName} before`}
           color={count < previousCount ? 'positive' : 'textPrimary'}
         />
@@ -44,12 +63,7 @@ export function FrequencyCard({
         color="seizure"
         height={180}
       />
-      <Row>
-        <Icon name="square" color="seizure" size={12} />
-        <Caption>Per week</Caption>
-        <Icon name="remove" size={20} />
-        <Caption>4-week average</Caption>
-      </Row>
+      <Legend items={LEGEND_ITEMS} />
       <Caption>{chartSummary}</Caption>
       {changeMarkers.map(({ number, text }) => (
         <Caption key={number}>

@@ -18,12 +18,13 @@ export function SideEffectsCard({
 }: SideEffectsCardProps): ReactElement {
   const [selectedLabel, setSelectedLabel] = useState('');
   const selectedEffect = sideEffects.find(({ label }) => label === selectedLabel) ?? sideEffects[0];
-  if (!selectedEffect)
+  if (!selectedEffect) {
     return (
       <Card title="Side effects">
         <Caption>None were logged in this period.</Caption>
       </Card>
     );
+  }
 
   const { label, count, weeklyCounts, maxSeverity } = selectedEffect;
   return (

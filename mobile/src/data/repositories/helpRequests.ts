@@ -1,7 +1,7 @@
 import type { HelpRequest } from '@evenkeel/domain/helpRequests';
-import { desc } from 'drizzle-orm';
+import { and, desc, not } from 'drizzle-orm';
 import type { QueryExecutor } from '../database';
-import { ALL_TIME, createPageQuery, matchPage, type PageQuery } from '../paging';
+import { matchPage, type PageQuery } from '../paging';
 import { helpRequests } from '../schema/help';
 
 export function listHelpRequests(db: QueryExecutor, query: PageQuery): Promise<HelpRequest[]> {
@@ -14,7 +14,13 @@ export function listHelpRequests(db: QueryExecutor, query: PageQuery): Promise<H
     .limit(query.limit);
 }
 
+/** Leaves out requests that were cancelled or never sent. */
 export async function findLatestHelpRequest(db: QueryExecutor): Promise<HelpRequest | null> {
-  const [request] = await listHelpRequests(db, createPageQuery(ALL_TIME, 1));
+  const [request] = await db
+    .select()
+    .from(helpRequests)
+    .where(and(not(helpRequests.cancelled), not(helpRequests.historyOnly)))
+    .orderBy(desc(helpRequests.sentAt))
+    .limit(1);
   return request ?? null;
 }

@@ -56,6 +56,21 @@ function addSchedule(
   });
 }
 
+function deleteSchedulesFrom(
+  transaction: WriteTransaction,
+  medicationId: string,
+  time: Timestamp,
+): Promise<void> {
+  return deleteRows(
+    transaction,
+    'medicationSchedules',
+    and(
+      eq(medicationSchedules.medicationId, medicationId),
+      gte(medicationSchedules.effectiveAt, time),
+    ),
+  );
+}
+
 /** `versions` replace the schedule from now on. Earlier versions stay, so history never changes. */
 export async function saveMedication(
   transaction: WriteTransaction,
@@ -67,6 +82,7 @@ export async function saveMedication(
   const storedMedication = await findMedication(db, medication.id);
   const endTime = storedMedication && findPastEndTime(storedMedication, now, timeZone);
   if (endTime && medication.endDate !== storedMedication.endDate) {
+    await deleteSchedulesFrom(transaction, medication.id, endTime);
     // Without this stop, a later end date would turn the days since the old one into missed doses.
     await addSchedule(transaction, medication.id, {
       ...getScheduleAt(storedMedication, endTime),
@@ -76,14 +92,7 @@ export async function saveMedication(
   }
 
   await saveRow(transaction, 'medications', medication);
-  await deleteRows(
-    transaction,
-    'medicationSchedules',
-    and(
-      eq(medicationSchedules.medicationId, medication.id),
-      gte(medicationSchedules.effectiveAt, now),
-    ),
-  );
+  await deleteSchedulesFrom(transaction, medication.id, now);
   for (const version of versions) await addSchedule(transaction, medication.id, version);
 }
 

@@ -19,8 +19,9 @@ export async function replaceRescueDoses(
 ): Promise<void> {
   const doses = await listRescueDoses(transaction.db, seizure.id);
   for (const dose of doses) {
-    if (!medications.some(({ id }) => id === dose.medicationId))
+    if (!medications.some(({ id }) => id === dose.medicationId)) {
       await deleteRow(transaction, 'doseEvents', dose.id);
+    }
   }
   for (const medication of medications) {
     if (doses.some(({ medicationId }) => medicationId === medication.id)) continue;

@@ -67,7 +67,8 @@ export async function addRecording(
   ringId: string,
   recording: DatedRecording,
 ): Promise<void> {
-  for (const session of buildSleepSessions(ringId, [recording]))
+  for (const session of buildSleepSessions(ringId, [recording])) {
     await saveRow(transaction, 'sleepSessions', session);
+  }
   await mergeSleepSessions(transaction);
 }

@@ -1,8 +1,8 @@
 import { groupBy, sumBy } from '@evenkeel/domain/collections';
 import type { SideEffectSummary } from '@evenkeel/domain/periodSummary';
 import { sortByCount, type LabeledCount } from '@evenkeel/domain/seizureStatistics';
-import type { TimeRange } from '@evenkeel/domain/time';
-import { and, eq, sql } from 'drizzle-orm';
+import type { TimeRange, Timestamp } from '@evenkeel/domain/time';
+import { and, eq, min, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database';
 import { matchTimeRange } from '../paging';
 import { seizures, seizureTypes } from '../schema/diary';
@@ -45,4 +45,12 @@ export async function summarizeSideEffects(
       };
     }),
   );
+}
+
+export async function findFirstSeizureTime(db: QueryExecutor): Promise<Timestamp | null> {
+  const [row] = await db
+    .select({ time: min(seizures.startedAt) })
+    .from(seizures)
+    .where(isNotDeleted(seizures));
+  return row?.time ?? null;
 }

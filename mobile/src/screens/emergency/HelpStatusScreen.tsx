@@ -1,4 +1,3 @@
-import { isHelpRecipient } from '@evenkeel/domain/caregivers';
 import { HELP_UNDO_WINDOW_MS, type HelpDelivery } from '@evenkeel/domain/helpRequests';
 import { getElapsedMs, SECOND_MS } from '@evenkeel/domain/time';
 import type { ReactElement } from 'react';
@@ -22,6 +21,7 @@ import { useClock } from '../../hooks/useClock';
 import { useHasDiaryAccess } from '../../hooks/useHasDiaryAccess';
 import { useHelpActions } from '../../hooks/useHelpActions';
 import { useHelpState } from '../../hooks/useHelpRequests';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -38,8 +38,11 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
   const { data: caregivers = [] } = useCaregivers();
   const helpState = useHelpState(requestId);
   const { request, pendingAction, isOpen } = helpState;
-  const { undoRequest, endRequest, deleteRequest } = useHelpActions(requestId);
+  const { undoRequest, endSentRequest, endUnsentRequest, deleteRequest } =
+    useHelpActions(requestId);
   const hasDiaryAccess = useHasDiaryAccess();
+  // Retries stop when the screen sleeps.
+  useKeepAwake(pendingAction?.type === 'send');
 
   const getMsSincePress = (now: string): number =>
     requestedAt ? getElapsedMs(requestedAt, now) : Infinity;
@@ -48,8 +51,9 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
   );
   const isFingerGuarded = useClock((now) => getMsSincePress(now) < FINGER_GUARD_MS);
   const isDelayed = useClock((now) => {
-    if (pendingAction)
+    if (pendingAction) {
       return !isOnline || getElapsedMs(pendingAction.requestedAt, now) >= EXPECTED_POST_MS;
+    }
     return !!request && getElapsedMs(request.sentAt, now) >= EXPECTED_DELIVERY_MS;
   });
 
@@ -59,7 +63,7 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
   const findDelivery = (id: string): HelpDelivery | undefined =>
     request?.deliveries.find(({ caregiverId }) => caregiverId === id);
   const recipients = caregivers.filter((caregiver) =>
-    request ? findDelivery(caregiver.id) : isHelpRecipient(caregiver),
+    request ? findDelivery(caregiver.id) : caregiver.receivesHelp,
   );
 
   return (
@@ -86,7 +90,11 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
       <Columns>
         <Call911Button />
         {isOpen && !canUndo && (
-          <Button variant="secondary" label="I'm OK now" onPress={endRequest} />
+          <Button
+            variant="secondary"
+            label="I'm OK now"
+            onPress={request ? endSentRequest : () => endUnsentRequest(recipients)}
+          />
         )}
       </Columns>
       <ListGroup>

@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { getTimerElapsedSec } from '../../services/diary/seizureTimer';
 
 export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement {
-  const { platform, toastStore } = useServices();
+  const { dialogs, toastStore } = useServices();
   const { runningTimer, stopTimer, removeTimer } = useSeizureTimer();
   const elapsedSec = useClock((now) => (runningTimer ? getTimerElapsedSec(runningTimer, now) : 0));
   const hasDiaryAccess = useHasDiaryAccess();
@@ -46,7 +46,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
   }
 
   async function discardTimer(): Promise<void> {
-    const choice = await platform.dialogs.chooseAction({
+    const choice = await dialogs.chooseAction({
       title: 'Discard this timer?',
       message: 'Nothing will be logged.',
       actions: [{ label: 'Discard', isDestructive: true }],

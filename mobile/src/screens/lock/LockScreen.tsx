@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
@@ -8,20 +6,10 @@ import { EmergencyActions } from '../../components/emergency/EmergencyActions';
 import { HelpButton } from '../../components/emergency/HelpButton';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useInputIsolation } from '../../hooks/useInputIsolation';
 import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode } from '../../services/account/session';
-
-/** Keeps the keyboard and Android's back button from reaching the screens under the lock. */
-function isolateInput(): (() => void) | undefined {
-  Keyboard.dismiss();
-  if (Platform.OS !== 'android') return undefined;
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    BackHandler.exitApp();
-    return true;
-  });
-  return () => subscription.remove();
-}
 
 /** Shows no prompt by itself, because that would cover the Help button. */
 export function LockScreen({ navigation }: ScreenProps<'Lock'>): ReactElement {
@@ -32,7 +20,7 @@ export function LockScreen({ navigation }: ScreenProps<'Lock'>): ReactElement {
     await requestSignInCode(services, email);
     navigation.navigate('UnlockCode');
   });
-  useFocusEffect(isolateInput);
+  useInputIsolation();
   return (
     <Screen footer={<HelpButton />}>
       <StatusMessage

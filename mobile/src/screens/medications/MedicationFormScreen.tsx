@@ -1,3 +1,4 @@
+import { toLocalDate } from '@evenkeel/domain/time';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/common/Card';
@@ -35,7 +36,10 @@ export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): 
   const today = useToday();
   const { saveMedication } = useMedicationMutations();
   const form = useValidatedForm(
-    createMedicationFormSchema(today),
+    createMedicationFormSchema(
+      today,
+      medication && toLocalDate(medication.schedules[0].effectiveAt, timeZone),
+    ),
     medication
       ? toMedicationFormValues(medication, clock.getNow(), timeZone)
       : createNewMedicationValues(today),

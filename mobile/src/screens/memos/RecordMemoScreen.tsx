@@ -41,10 +41,11 @@ const STATUSES: Record<RecorderState['phase'], StatusContent> = {
   saved: SAVING,
 };
 
-export function RecordMemoScreen({ navigation }: ScreenProps<'RecordMemo'>): ReactElement {
+export function RecordMemoScreen({ navigation, route }: ScreenProps<'RecordMemo'>): ReactElement {
   const services = useServices();
   const { timeZone } = useProfile();
-  const [recorder] = useState(() => createMemoRecorder(services, timeZone));
+  const [memoId] = useState(() => route.params?.memoId ?? services.platform.generateId());
+  const [recorder] = useState(() => createMemoRecorder(services, memoId, timeZone));
   const { phase, durationSec } = useStore(recorder.store);
   useKeepAwake();
 
@@ -54,8 +55,8 @@ export function RecordMemoScreen({ navigation }: ScreenProps<'RecordMemo'>): Rea
   }, [recorder]);
 
   useEffect(() => {
-    if (phase === 'saved') navigation.replace('Memo', { memoId: recorder.memoId });
-  }, [navigation, phase, recorder]);
+    if (phase === 'saved') navigation.replace('Memo', { memoId });
+  }, [navigation, phase, memoId]);
 
   if (phase === 'denied' || phase === 'unavailable') {
     return (

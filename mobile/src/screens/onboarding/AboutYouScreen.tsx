@@ -36,9 +36,11 @@ export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>): ReactEl
   const signOutAction = useAction(() => endSession(services));
 
   function checkRegion(basics: ProfileBasics): void {
-    if (basics.stateCode === OUTSIDE_US || isForeignPhoneNumber(basics.phone))
+    if (basics.stateCode === OUTSIDE_US || isForeignPhoneNumber(basics.phone)) {
       navigation.navigate('RegionUnavailable');
-    else navigation.navigate('Disclaimer', { basics });
+    } else {
+      navigation.navigate('Disclaimer', { basics });
+    }
   }
 
   return (

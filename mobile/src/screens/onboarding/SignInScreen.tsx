@@ -13,6 +13,7 @@ import { TextField } from '../../components/forms/TextField';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceState } from '../../hooks/useDeviceState';
+import { useInputIsolation } from '../../hooks/useInputIsolation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode, signOut } from '../../services/account/session';
@@ -23,6 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const form = useValidatedForm(codeRequestSchema, { email: profile?.email ?? '' });
 
   const signOutAction = useAction(() => signOut(services));
+  useInputIsolation();
 
   async function sendCode({ email }: { email: string }): Promise<void> {
     await requestSignInCode(services, email);

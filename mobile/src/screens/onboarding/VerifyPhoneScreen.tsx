@@ -62,7 +62,7 @@ export function VerifyPhoneScreen({ navigation }: ScreenProps<'VerifyPhone'>): R
       <StatusMessage
         icon="chatbubble-ellipses-outline"
         title="Get reminders by text?"
-        message={`Texts reach you even when the app is closed. We'll first send a code to ${phoneText}.`}
+        message={`Texts reach you even when the app is closed. We'll first send a code to\n${phoneText}.`}
       />
       <Caption isCentered>
         By agreeing, you consent to automated reminder texts from Evenkeel. You can use the app

@@ -20,7 +20,7 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const services = useServices();
   const deleteAction = useAction(async () => {
-    const choice = await services.platform.dialogs.chooseAction({
+    const choice = await services.dialogs.chooseAction({
       title: 'Delete your account?',
       message: "This can't be undone.",
       actions: [{ label: 'Delete everything', isDestructive: true }],

@@ -11,7 +11,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { usePairedRing, useUnpairRing } from '../../hooks/useSleep';
 
 export function PairRingScreen(): ReactElement {
-  const { dialogs } = useServices().platform;
+  const { dialogs } = useServices();
   const { premium } = useProfile();
   const ringQuery = usePairedRing();
   const unpairRing = useUnpairRing();

@@ -6,10 +6,14 @@ import { NetworkError } from '../errors';
 import { countUnsyncedEntries } from '../sync/unsyncedEntries';
 import { clearPhone } from './session';
 
-async function confirmIncompleteExport({ database, platform }: Services): Promise<boolean> {
+async function confirmIncompleteExport({
+  database,
+  dialogs,
+  platform,
+}: Services): Promise<boolean> {
   const { totalCount } = await database.read((db) => countUnsyncedEntries(db, platform.fileStore));
   if (totalCount === 0) return true;
-  const choice = await platform.dialogs.chooseAction({
+  const choice = await dialogs.chooseAction({
     title: 'Export without everything?',
     message: `${formatCount(totalCount, 'entry', 'entries')} could not sync and won't be in the export.`,
     actions: [{ label: 'Export anyway' }],

@@ -2,6 +2,7 @@ import { getElapsedMs, SECOND_MS, type Timestamp } from '@evenkeel/domain/time';
 import type { AppStateStatus } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlatformAdapters } from '../../platform/adapters';
+import type { Dialogs } from '../../platform/dialogs';
 import type { DeviceStore } from '../../stores/deviceStore';
 import { UserFacingError } from '../errors';
 
@@ -50,17 +51,30 @@ export function createAppLock(
       const wasAwayTooLong =
         leftAt !== null && getElapsedMs(leftAt, clock.getNow()) > MAX_PROMPT_DURATION_MS;
       leftAt = state === 'background' ? clock.getNow() : null;
-      if (deviceStore.getState().isAppLockEnabled && (hasLeft || wasAwayTooLong))
+      if (deviceStore.getState().isAppLockEnabled && (hasLeft || wasAwayTooLong)) {
         store.setState({ isLocked: true });
+      }
       store.setState({ isCovered: state !== 'active' && openPromptCount === 0 });
     },
     async unlockApp() {
       if (await verifyOwner()) store.setState({ isLocked: false });
     },
     async setEnabled(isAppLockEnabled) {
-      if (isAppLockEnabled && !(await authenticator.hasDeviceLock()))
+      if (isAppLockEnabled && !(await authenticator.hasDeviceLock())) {
         throw new UserFacingError("Set a passcode in your phone's settings first.");
+      }
       if (await verifyOwner()) await deviceStore.saveState({ isAppLockEnabled });
+    },
+  };
+}
+
+/** A native dialog stays above the lock, so one that was opened before it counts as cancelled. */
+export function guardDialogs(dialogs: Dialogs, { store }: AppLock): Dialogs {
+  return {
+    async chooseAction(options) {
+      const wasLocked = store.getState().isLocked;
+      const choice = await dialogs.chooseAction(options);
+      return !wasLocked && store.getState().isLocked ? null : choice;
     },
   };
 }

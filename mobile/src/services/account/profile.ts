@@ -23,7 +23,7 @@ export async function createProfile(services: Services, basics: ProfileBasics): 
 export async function requestPhoneCode(services: Services): Promise<void> {
   // The server texts the number that it has, which must be the one on the screen.
   await pushProfileChanges(services);
-  await services.api.sendRequest('POST', '/phone/request');
+  await services.api.sendRequest('POST', '/phone/request', {});
 }
 
 export async function verifyPhone(services: Services, code: string): Promise<void> {
@@ -41,12 +41,13 @@ export async function updateProfile(
   const { profile, profileChanges } = deviceStore.getState();
   if (!profile) throw new Error('updateProfile requires a profile, received null');
   const changes = { ...edits };
-  if (edits.timeZone)
+  if (edits.timeZone) {
     changes.timeZoneHistory = recordTimeZone(
       profile.timeZoneHistory,
       edits.timeZone,
       platform.clock.getNow(),
     );
+  }
   await deviceStore.saveState({
     profile: { ...profile, ...changes },
     profileChanges: { ...profileChanges, ...changes },

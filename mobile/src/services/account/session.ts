@@ -28,21 +28,27 @@ export async function clearPhone({
 }
 
 /** Null when the server has everything. */
-async function describeUnsyncedEntries({ database, platform }: Services): Promise<string | null> {
+async function describeUnsyncedEntries({
+  database,
+  deviceStore,
+  platform,
+}: Services): Promise<string | null> {
+  const { seizureTimers, pendingHelpActions } = deviceStore.getState();
   const { totalCount } = await database.read((db) => countUnsyncedEntries(db, platform.fileStore));
-  if (totalCount === 0) return null;
-  return `${formatCount(totalCount, 'entry has', 'entries have')} not synced yet and will be lost.`;
+  const entryCount = totalCount + seizureTimers.length + pendingHelpActions.length;
+  if (entryCount === 0) return null;
+  return `${formatCount(entryCount, 'entry has', 'entries have')} not synced yet and will be lost.`;
 }
 
 /** Offline, the token stays valid on the server, but the phone keeps no copy of it. */
 function revokeToken(api: ApiClient): void {
-  api.sendRequest('POST', '/auth/sign-out').catch(() => undefined);
+  api.sendRequest('POST', '/auth/sign-out', {}).catch(() => undefined);
 }
 
 async function confirmAccountSwitch(services: Services, previousEmail: string): Promise<boolean> {
   const warning = await describeUnsyncedEntries(services);
   if (!warning) return true;
-  const choice = await services.platform.dialogs.chooseAction({
+  const choice = await services.dialogs.chooseAction({
     title: 'Switch accounts?',
     message: `This phone has the diary of ${previousEmail}. ${warning}`,
     actions: [{ label: 'Switch accounts', isDestructive: true }],
@@ -68,16 +74,18 @@ export async function signIn(services: Services, email: string, code: string): P
   const previousAccount = deviceStore.getState().account;
   if (previousAccount?.userId !== userId) {
     if (previousAccount) {
-      if (!(await confirmAccountSwitch(services, previousAccount.email)))
+      if (!(await confirmAccountSwitch(services, previousAccount.email))) {
         return revokeToken(signInApi);
+      }
       await clearPhone(services);
     }
     await deviceStore.saveState({ account: { userId, email }, isRestoring: profile !== null });
   }
-  if (profile) await applyServerProfile(services, profile);
   await platform.secureStore.setSecret('sessionToken', token);
+  // No await between these three, so that no screen renders the token without the profile.
   api.session.setState({ token });
   services.appLock.store.setState({ isLocked: false });
+  if (profile) await applyServerProfile(services, profile);
   void sync.requestSync();
 }
 
@@ -89,7 +97,7 @@ export async function endSession(services: Services): Promise<void> {
 /** Asks first. */
 export async function signOut(services: Services): Promise<void> {
   const warning = await describeUnsyncedEntries(services);
-  const choice = await services.platform.dialogs.chooseAction({
+  const choice = await services.dialogs.chooseAction({
     title: 'Sign out?',
     message: `${warning ?? 'Your diary stays in your account.'} This phone will be cleared, and its Help button won't work until you sign in again.`,
     actions: [{ label: 'Sign out', isDestructive: true }],

@@ -64,8 +64,9 @@ export function toMedicationFormValues(
   timeZone: string,
 ): MedicationFormValues {
   const { name, form, unit, asNeeded, startDate, endDate, smsReminder } = medication;
-  const schedule = getScheduleAt(medication, now);
-  const futureSchedules = listFutureSchedules(medication, now);
+  const time = getLater(now, getStartOfDay(startDate, timeZone));
+  const schedule = getScheduleAt(medication, time);
+  const futureSchedules = listFutureSchedules(medication, time);
   const allSlots = [
     ...new Map(
       [...futureSchedules, schedule].flatMap(({ slots }) => slots).map((slot) => [slot.id, slot]),

@@ -42,8 +42,9 @@ export function getStepSlots(slots: SlotValues[], { quantities }: StepValues): S
 
 function findQuantityError(slots: SlotValues[]): string | undefined {
   const quantities = slots.map(({ quantity }) => parseTypedNumber(quantity));
-  if (quantities.some((quantity) => quantity === null || quantity > MAX_QUANTITY))
+  if (quantities.some((quantity) => quantity === null || quantity > MAX_QUANTITY)) {
     return 'Enter how many to take, like 1 or 1.5.';
+  }
   return quantities.some(Boolean) ? undefined : 'At least one time needs a quantity above 0.';
 }
 
@@ -58,19 +59,26 @@ function findStepError(
   index: number,
   today: LocalDate,
 ): string | undefined {
-  if (step.date <= getLater(today, values.startDate))
+  if (step.date <= getLater(today, values.startDate)) {
     return 'Choose a date after today and after the start date.';
-  if (step.date <= (values.steps[index - 1]?.date ?? today))
+  }
+  if (step.date <= (values.steps[index - 1]?.date ?? today)) {
     return 'Choose a date after the change before it.';
-  if (values.endDate && step.date > values.endDate)
+  }
+  if (values.endDate && step.date > values.endDate) {
     return 'Choose a date on or before the end date.';
+  }
   return (
     typedStrengthSchema.safeParse(step.strength).error?.issues[0]?.message ??
     findQuantityError(getStepSlots(values.slots, step))
   );
 }
 
-export function createMedicationFormSchema(today: LocalDate): FormSchema<MedicationFormValues> {
+/** `firstDoseDate` is the day on which a saved medication's first schedule takes effect. */
+export function createMedicationFormSchema(
+  today: LocalDate,
+  firstDoseDate?: LocalDate,
+): FormSchema<MedicationFormValues> {
   return medicationSchema
     .pick({ name: true, form: true, unit: true, smsReminder: true })
     .extend({
@@ -93,9 +101,16 @@ export function createMedicationFormSchema(today: LocalDate): FormSchema<Medicat
       }
       if (values.asNeeded) return;
       reportError(['slots'], findSlotError(values));
+      if (firstDoseDate && firstDoseDate < today && values.startDate > firstDoseDate) {
+        reportError(
+          ['startDate'],
+          'You have already started this. For a new dose, plan a dose change below.',
+        );
+      }
       if (values.weekdays.length === 0) reportError(['weekdays'], 'Choose at least one day.');
-      if (values.endDate && values.endDate < values.startDate)
+      if (values.endDate && values.endDate < values.startDate) {
         reportError(['endDate'], 'Choose a date on or after the start date.');
+      }
       values.steps.forEach((step, index) =>
         reportError(['steps', index], findStepError(values, step, index, today)),
       );

@@ -17,6 +17,8 @@ export interface HelpLocation {
   requestPermission(): Promise<void>;
   /** Resolves almost at once. */
   getRecentPosition(): Promise<Position | null>;
+  /** Starts a fix without waiting for it, so that a later `getRecentPosition` finds one. */
+  startLocating(): void;
   /** Sends the last known position to the server, and the current one when it arrives. */
   startSharing(requestId: string): void;
 }
@@ -67,6 +69,9 @@ export function createHelpLocation({
     refreshPermission: async () => store.setState({ permission: await location.getPermission() }),
     requestPermission: async () =>
       store.setState({ permission: await appLock.runPrompt(() => location.requestPermission()) }),
+    startLocating() {
+      if (isPermitted()) location.getCurrentPosition().catch(() => undefined);
+    },
     startSharing(requestId) {
       // With location services off there is no position, and the page says that it is waiting.
       if (isPermitted()) sharePositions(requestId).catch(() => undefined);

@@ -47,7 +47,9 @@ export function createHelpOutbox(
   }
 
   function postAction({ type, requestId: id, requestedAt }: HelpAction): Promise<HelpRequest> {
-    if (type === 'cancel') return api.sendRequest('POST', `/help-requests/${id}/cancel`);
+    if (type === 'cancel') {
+      return api.sendRequest('POST', `/help-requests/${id}/cancel`, { sentAt: requestedAt });
+    }
     const body =
       type === 'send'
         ? { id, locationShared: location.isPermitted() }

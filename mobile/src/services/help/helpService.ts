@@ -23,7 +23,8 @@ export interface HelpService {
   requestHelp(recipients: Caregiver[]): HelpAction;
   /** Rejects if the server does not confirm. The cancellation is then retried. */
   cancelRequest(requestId: string): Promise<void>;
-  openComposer(recipients: Caregiver[]): Promise<void>;
+  /** Without `text`, the message asks for help. */
+  openComposer(recipients: Caregiver[], text?: string): Promise<void>;
   retryPendingActions(): void;
 }
 
@@ -42,11 +43,11 @@ export function createHelpService(context: ServiceContext): HelpService {
     outbox.submitAction(action).catch(() => undefined);
   }
 
-  async function openComposer(recipients: Caregiver[]): Promise<void> {
+  async function openComposer(recipients: Caregiver[], text?: string): Promise<void> {
     const { profile } = deviceStore.getState();
     if (!profile) return;
     try {
-      const body = buildComposerHelpText(profile, await location.getRecentPosition());
+      const body = text ?? buildComposerHelpText(profile, await location.getRecentPosition());
       await platform.smsComposer.openComposer(
         recipients.map(({ phone }) => phone),
         body,
@@ -77,11 +78,13 @@ export function createHelpService(context: ServiceContext): HelpService {
   function sendRequest(requestId: string, recipients: Caregiver[]): HelpAction {
     // A delayed "I'm OK" for an earlier request must not reach caregivers after this one.
     for (const earlierAction of outbox.listActions()) {
-      if (earlierAction.requestId !== requestId)
+      if (earlierAction.requestId !== requestId) {
         outbox.addAction({ ...earlierAction, type: 'record' });
+      }
     }
     const action = outbox.addAction({ type: 'send', requestId, requestedAt: clock.getNow() });
     void sendOrOpenComposer(action, recipients);
+    location.startLocating();
     return action;
   }
 
@@ -97,9 +100,11 @@ export function createHelpService(context: ServiceContext): HelpService {
       cancelLabel: "Don't send",
     });
     if (!isPending(action)) return;
-    if (choice)
+    if (choice) {
       sendRequest(action.requestId, (await database.read(listCaregivers)).filter(isHelpRecipient));
-    else attemptAction(outbox.addAction({ ...action, type: 'record' }));
+    } else {
+      attemptAction(outbox.addAction({ ...action, type: 'record' }));
+    }
   }
 
   function retryPendingActions(): void {
@@ -129,9 +134,10 @@ export function createHelpService(context: ServiceContext): HelpService {
 
   function cancelRequest(requestId: string): Promise<void> {
     latestSend = null;
-    return outbox.submitAction(
-      outbox.addAction({ type: 'cancel', requestId, requestedAt: clock.getNow() }),
-    );
+    const requestedAt =
+      outbox.listActions().find((action) => action.requestId === requestId)?.requestedAt ??
+      clock.getNow();
+    return outbox.submitAction(outbox.addAction({ type: 'cancel', requestId, requestedAt }));
   }
 
   return {

@@ -19,8 +19,9 @@ export async function ensureMemoFile(
   const { fileStore } = platform;
   const file = getMemoFile(memo.id);
   if (fileStore.hasFile(file)) return file;
-  if (!memo.remotePath)
+  if (!memo.remotePath) {
     throw new UserFacingError("The phone that recorded this memo hasn't uploaded it yet.");
+  }
   try {
     await fileStore.downloadFile(api.getEndpoint(`/memos/${memo.id}/file`), file);
   } catch (cause) {
@@ -59,7 +60,8 @@ export function createMemoFileTask(
       );
     }
     if (statuses.includes(200)) await sync.requestSync();
-    if (statuses.some((status) => status !== 200))
+    if (statuses.some((status) => status !== 200)) {
       throw new Error(`Uploading memo audio failed: statuses=${statuses}`);
+    }
   }, signal);
 }

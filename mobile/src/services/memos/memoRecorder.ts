@@ -16,7 +16,6 @@ export interface RecorderState {
 }
 
 export interface MemoRecorder {
-  memoId: string;
   store: StoreApi<RecorderState>;
   startRecording(): Promise<void>;
   togglePause(): void;
@@ -28,11 +27,11 @@ export interface MemoRecorder {
 
 /** Records one memo. */
 export function createMemoRecorder(
-  { appLock, platform, sync }: Services,
+  { appLock, liveAudio, platform, sync }: Services,
+  memoId: string,
   timeZone: string,
 ): MemoRecorder {
   const { microphone, lifecycle, fileStore, clock } = platform;
-  const memoId = platform.generateId();
   const store = createStore<RecorderState>(() => ({ phase: 'starting', durationSec: 0 }));
   let recording: Recording | null = null;
   let recordedUri: string | null = null;
@@ -105,7 +104,6 @@ export function createMemoRecorder(
   }
 
   return {
-    memoId,
     store,
     finishRecording,
     async startRecording() {
@@ -114,6 +112,7 @@ export function createMemoRecorder(
         const permission = await appLock.runPrompt(() => microphone.requestPermission());
         if (permission !== 'granted') return store.setState({ phase: 'denied' });
         if (isClosed) return;
+        liveAudio.releaseAudioSession();
         recording = await microphone.startRecording();
         stopMonitoring = startMonitoring(recording);
         store.setState({ phase: 'recording' });

@@ -48,8 +48,9 @@ export function createReminderService(context: ServiceContext, sync: SyncService
     ) {
       await updateProfile({ ...context, sync }, { notificationsDenied });
     }
-    if (permission !== knownPermission)
+    if (permission !== knownPermission) {
       await deviceStore.saveState({ notificationPermission: permission });
+    }
     return !notificationsDenied;
   }
 
@@ -72,12 +73,14 @@ export function createReminderService(context: ServiceContext, sync: SyncService
     const scheduledIds = await pushGateway.listScheduledIds();
 
     for (const id of scheduledIds) {
-      if (!notifications.some((notification) => notification.id === id))
+      if (!notifications.some((notification) => notification.id === id)) {
         await pushGateway.cancel(id);
+      }
     }
     for (const { at, ...payload } of isPermitted ? notifications : []) {
-      if (at > clock.getNow() && (needsFullReschedule || !scheduledIds.includes(payload.id)))
+      if (at > clock.getNow() && (needsFullReschedule || !scheduledIds.includes(payload.id))) {
         await pushGateway.schedule(at, payload);
+      }
     }
     needsFullReschedule = false;
   }, signal);

@@ -110,7 +110,7 @@ export function renderEventPages(data: ReportData): Html {
   ];
   return html`<div class="events">
     <h1>Events: ${data.displayName}</h1>
-    ${renderWeeklyCounts(data)}
     ${tables.map(({ title, headings, rows }) => renderTable(title, ['When', ...headings], rows.sort((first, second) => compareTimestamps(first[0], second[0])).map(toCells)))}
+    ${renderWeeklyCounts(data)}
   </div>`;
 }

@@ -32,6 +32,7 @@ import { listMedications } from '../../data/repositories/medications';
 import { listReportMemos } from '../../data/repositories/memos';
 import { listSeizures } from '../../data/repositories/seizures';
 import { listSleepSummaries } from '../../data/repositories/sleepSessions';
+import { findFirstSeizureTime } from '../../data/repositories/statistics';
 import { loadPeriodSummary } from '../trends/periodSummary';
 
 /** A medication as it stood at the end of the period. */
@@ -44,6 +45,8 @@ export interface ReportMedication {
 
 export interface ReportData extends Pick<Profile, 'displayName' | 'timeZone'> {
   createdAt: Timestamp;
+  /** When the account was created, or its first seizure if that is earlier. */
+  diaryStartedAt: Timestamp;
   summary: PeriodSummary;
   medications: ReportMedication[];
   seizures: LabeledSeizure[];
@@ -57,7 +60,7 @@ export interface ReportData extends Pick<Profile, 'displayName' | 'timeZone'> {
 export async function loadReportData(
   db: QueryExecutor,
   range: DateRange,
-  { displayName, timeZone }: Pick<Profile, 'displayName' | 'timeZone'>,
+  { displayName, timeZone, createdAt }: Profile,
   now: Timestamp,
 ): Promise<ReportData> {
   const timeRange = toTimeRange(range, timeZone);
@@ -81,6 +84,7 @@ export async function loadReportData(
     displayName,
     timeZone,
     createdAt: now,
+    diaryStartedAt: getEarlier(createdAt, (await findFirstSeizureTime(db)) ?? createdAt),
     medications,
     asNeededDoses,
     summary: await loadPeriodSummary(db, range, now, timeZone),

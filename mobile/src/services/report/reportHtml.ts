@@ -96,6 +96,9 @@ export function renderReportHtml(data: ReportData): string {
             min-width: 0.8in;
             white-space: pre-wrap;
           }
+          .events td:nth-child(2) {
+            min-width: 1.3in;
+          }
         </style>
       </head>
       <body>

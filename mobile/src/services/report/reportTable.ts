@@ -9,12 +9,13 @@ export function renderTable(
   rows: (string | number)[][],
   emptyText?: string,
 ): Html {
-  if (rows.length === 0)
+  if (rows.length === 0) {
     return html`${
       emptyText &&
       html`<h2>${title}</h2>
         <p class="muted">${emptyText}</p>`
     }`;
+  }
   return html`<h2>${title}</h2>
     <table>
       <thead>

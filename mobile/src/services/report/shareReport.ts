@@ -60,7 +60,7 @@ async function collectAudio(
     }
   }
   if (missingTitles.length === 0) return entries;
-  const choice = await context.platform.dialogs.chooseAction({
+  const choice = await context.dialogs.chooseAction({
     title: 'Some audio is missing',
     message: `We couldn't get ${formatList(missingTitles)}. Audio from another phone needs a connection, and must have been uploaded.`,
     actions: [{ label: 'Share without it' }],

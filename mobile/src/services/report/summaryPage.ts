@@ -12,7 +12,7 @@ import {
 } from '@evenkeel/domain/format';
 import { html, type Html } from '@evenkeel/domain/html';
 import { formatAmount, formatRegimen } from '@evenkeel/domain/medicationText';
-import { countDays } from '@evenkeel/domain/periods';
+import { countDays, getPreviousRange } from '@evenkeel/domain/periods';
 import { formatTimeZone } from '@evenkeel/domain/regions';
 import { getDailyTotal } from '@evenkeel/domain/schedules';
 import { formatFrequencyChange, type SeizureTypeSummary } from '@evenkeel/domain/seizureStatistics';
@@ -40,6 +40,16 @@ function renderFigures({ summary, asNeededDoses }: ReportData): Html {
   return html`<div class="figures">
     ${figures.map(([value, label]) => html`<div><b>${formatNumber(value)}</b>${label}</div>`)}
   </div>`;
+}
+
+/** Without this, a doctor would read the time before the diary as seizure-free. */
+function renderCoverageNote({ summary, diaryStartedAt, timeZone }: ReportData): Html {
+  const startDate = toLocalDate(diaryStartedAt, timeZone);
+  if (startDate <= getPreviousRange(summary.range).startDate) return html``;
+  return html`<p>
+    <b>The diary begins on ${formatDate(startDate)}.</b> Earlier days have no record, and count as
+    zero in rates and comparisons.
+  </p>`;
 }
 
 function toTypeCells({
@@ -135,7 +145,7 @@ export function renderSummaryPage(data: ReportData): Html {
     <p>
       ${joinDetails([formatDateRange(summary.range), formatCount(countDays(summary.range), 'day'), formatTimeZone(timeZone)])}
     </p>
-    ${renderFigures(data)}
+    ${renderFigures(data)} ${renderCoverageNote(data)}
     ${renderTable('Seizures by type', ['Type', 'Count', 'Per 28 days', 'Period before', 'Change', 'Last', 'Median', 'Longest'], summary.seizures.types.map(toTypeCells), 'No seizures were logged in this period or the one before.')}
     <h2>Seizures per week <small>with the 4-week average as a line</small></h2>
     ${renderWeeklyChart(summary)}

@@ -15,11 +15,13 @@ export interface LiveAudio {
   store: StoreApi<LiveAudioState>;
   startListening(): Promise<void>;
   stopListening(): void;
+  /** For a memo, whose audio mode would otherwise end the stream silently when the phone locks. */
+  releaseAudioSession(): void;
   setVolume(volume: number): void;
 }
 
 /** Plays the hub's stream. It continues on other screens and while the phone is locked. */
-export function createLiveAudio({ api, platform, signal }: ServiceContext): LiveAudio {
+export function createLiveAudio({ api, platform, signal, toastStore }: ServiceContext): LiveAudio {
   const { audioPlayer, clock } = platform;
   const store = createStore<LiveAudioState>(() => ({ phase: 'stopped', volume: 1 }));
   let playback: Playback | null = null;
@@ -42,14 +44,20 @@ export function createLiveAudio({ api, platform, signal }: ServiceContext): Live
 
   // iOS reports no event when a stream stalls.
   function checkForStall(): void {
-    if (getElapsedMs(lastProgress.at, clock.getNow()) >= STALL_TIMEOUT_MS)
+    if (getElapsedMs(lastProgress.at, clock.getNow()) >= STALL_TIMEOUT_MS) {
       endPlayback('unavailable');
+    }
   }
 
   signal.addEventListener('abort', () => endPlayback('stopped'));
   return {
     store,
     stopListening: () => endPlayback('stopped'),
+    releaseAudioSession() {
+      if (!playback) return;
+      endPlayback('stopped');
+      toastStore.showToast('Sleep audio has stopped for this memo', 'error');
+    },
     setVolume(volume) {
       playback?.setVolume(volume);
       store.setState({ volume });

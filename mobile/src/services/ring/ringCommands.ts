@@ -63,19 +63,21 @@ export async function downloadRingFile(
       new TextEncoder().encode(`${fileName}\0`),
     );
     const fileSize = sizeBytes.length < 4 ? NaN : toDataView(sizeBytes).getUint32(0, true);
-    if (!(fileSize <= MAX_FILE_BYTES))
+    if (!(fileSize <= MAX_FILE_BYTES)) {
       throw new RingDataError(
         `Invalid ring file size: expected at most ${MAX_FILE_BYTES}, received ${fileSize}`,
       );
+    }
 
     const blocks: Uint8Array[] = [];
     let receivedCount = 0;
     while (receivedCount < fileSize) {
       const block = await transport.sendCommand(RING_COMMANDS.readBlock, undefined, blocks.length);
-      if (block.length === 0)
+      if (block.length === 0) {
         throw new RingDataError(
           `Truncated ring file: expected ${fileSize} bytes, received ${receivedCount}`,
         );
+      }
       blocks.push(block);
       receivedCount += block.length;
       onProgress(Math.min(1, receivedCount / fileSize));

@@ -61,13 +61,14 @@ export async function downloadNewRecordings(
     }
     await sync.saveChanges(async (transaction) => {
       // The user may have signed out during the download.
-      if (await findRow(transaction.db, 'rings', serialNumber))
+      if (await findRow(transaction.db, 'rings', serialNumber)) {
         await addRecording(transaction, serialNumber, {
           ...recording,
           fileName,
           start,
           downloadedAt: reading.now,
         });
+      }
     });
   }
   await sync.saveChanges((transaction) =>

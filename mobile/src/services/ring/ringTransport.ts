@@ -51,8 +51,9 @@ export async function connectRingTransport(
   });
 
   async function writeFrame(frame: RingFrame): Promise<void> {
-    for (const packet of splitBytes(encodeFrame('request', frame), MAX_PACKET_LENGTH))
+    for (const packet of splitBytes(encodeFrame('request', frame), MAX_PACKET_LENGTH)) {
       await connection.writeBytes(packet);
+    }
   }
 
   return {
@@ -65,16 +66,19 @@ export async function connectRingTransport(
       const response = await resolveWithin(exchange, RESPONSE_TIMEOUT_MS).finally(
         () => (pendingResponse = null),
       );
-      if (!response)
+      if (!response) {
         throw new Error(`Ring did not answer: code=${code}, timeoutMs=${RESPONSE_TIMEOUT_MS}`);
-      if (response.code !== 0)
+      }
+      if (response.code !== 0) {
         throw new RingDataError(
           `Ring refused a command: code=${code}, errorCode=${response.payload[0]}`,
         );
-      if (response.blockIndex !== blockIndex)
+      }
+      if (response.blockIndex !== blockIndex) {
         throw new RingDataError(
           `Invalid ring frame: expected blockIndex ${blockIndex}, received ${response.blockIndex}`,
         );
+      }
       return response.payload;
     },
   };

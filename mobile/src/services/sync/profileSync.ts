@@ -8,8 +8,9 @@ export async function applyServerProfile(
 ): Promise<void> {
   const { profile: storedProfile, profileChanges } = deviceStore.getState();
   const profile = { ...serverProfile, ...profileChanges };
-  if (JSON.stringify(profile) !== JSON.stringify(storedProfile))
+  if (JSON.stringify(profile) !== JSON.stringify(storedProfile)) {
     await deviceStore.saveState({ profile });
+  }
 }
 
 /** Applies `changes` to the server's latest profile, so another phone's edits to other fields stay. */
@@ -27,6 +28,7 @@ export async function pushProfileChanges(context: ServiceContext): Promise<void>
   if (!profileChanges) return;
   await sendProfileChanges(context, profileChanges);
   // An edit made during the request replaced the object, and stays pending.
-  if (deviceStore.getState().profileChanges === profileChanges)
+  if (deviceStore.getState().profileChanges === profileChanges) {
     await deviceStore.saveState({ profileChanges: null });
+  }
 }

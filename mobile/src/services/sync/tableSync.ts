@@ -36,8 +36,9 @@ async function sendBatch(
       BATCH_TIMEOUT_MS,
     );
   } catch (error) {
-    if (!(error instanceof ApiError && PERMANENT_REFUSAL_STATUSES.includes(error.status)))
+    if (!(error instanceof ApiError && PERMANENT_REFUSAL_STATUSES.includes(error.status))) {
       throw error;
+    }
     return { rejectedRows: rows.map(({ id }) => ({ id, reason: error.code })), supersededRows: [] };
   }
 }

@@ -9,8 +9,9 @@ import type { UserTransaction } from '../sync/revisions';
 /** Ends sessions, texts and location links at once. `eraseDeletedAccounts` removes the rest. */
 export async function deleteAccount({ tx, userId, now }: UserTransaction): Promise<void> {
   await cancelPendingSms(tx, userId);
-  for (const table of [sessions, profiles, caregivers, helpRecipients, helpRequests])
+  for (const table of [sessions, profiles, caregivers, helpRecipients, helpRequests]) {
     await tx.delete(table).where(eq(table.userId, userId));
+  }
   await tx.update(users).set({ email: null, deletedAt: now }).where(eq(users.id, userId));
 }
 

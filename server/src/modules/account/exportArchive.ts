@@ -14,7 +14,7 @@ const DEFLATE_OPTIONS = { level: 1 } as const;
 
 interface ArchiveFile {
   entry: ZipDeflate | ZipPassThrough;
-  content: AsyncIterable<string | Buffer>;
+  content: AsyncIterable<string | Buffer> | string[];
 }
 
 async function loadNamesById(db: Database, userId: string): Promise<Map<string, string>> {
@@ -69,11 +69,16 @@ async function* listArchiveFiles(
     .orderBy(createdAt, memos.id);
   for (const memo of memoRows) {
     if (!memo.remotePath) continue;
-    const { stream } = await fileStorage.openFile(memo.remotePath);
-    yield {
-      entry: new ZipPassThrough(`memos/${reserveMemoFileName(memo, timeZone, usedNames)}`),
-      content: stream,
-    };
+    const name = `memos/${reserveMemoFileName(memo, timeZone, usedNames)}`;
+    const file = await fileStorage.openFile(memo.remotePath);
+    if (file) {
+      yield { entry: new ZipPassThrough(name), content: file.stream };
+    } else {
+      yield {
+        entry: new ZipPassThrough(`${name}.missing.txt`),
+        content: ["The server doesn't have this memo's audio."],
+      };
+    }
   }
 }
 

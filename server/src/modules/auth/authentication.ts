@@ -36,6 +36,7 @@ export function requireSession(app: FastifyInstance, db: Database): void {
 }
 
 export function assertPremium(user: SessionUser): void {
-  if (!user.premium)
+  if (!user.premium) {
     throw new HttpError(403, 'premium_required', 'The account has no activated kit');
+  }
 }

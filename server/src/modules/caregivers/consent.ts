@@ -36,8 +36,9 @@ export async function refreshCaregiverStatuses(
       if (!caregiver) return;
       const consentStatus = caregiver.confirmedAt ? 'confirmed' : 'pending';
       const status = (await isOptedOut(transaction.tx, phone)) ? 'opted_out' : consentStatus;
-      if (status !== caregiver.status)
+      if (status !== caregiver.status) {
         await updateCaregiverRow(transaction, caregiver.id, { status });
+      }
     });
   }
 }

@@ -8,7 +8,7 @@ import { HttpError } from '../../http/errors';
 import { enforceRateLimit } from '../auth/rateLimits';
 import { getProfileRow } from '../profile/queries';
 import { assertNotOptedOut, isOptedOut } from '../sms/optOuts';
-import { cancelPendingSms, queueSms } from '../sms/outbox';
+import { assertNotCapped, cancelPendingSms, queueSms } from '../sms/outbox';
 import { createRowVersion, type UserTransaction } from '../sync/revisions';
 import { SYNC_TABLES } from '../sync/tables';
 import { getCaregiver, listCaregivers, updateCaregiverRow, type CaregiverRow } from './queries';
@@ -20,10 +20,11 @@ async function sendInvitation(
 ): Promise<CaregiverRow> {
   const { tx, userId, now } = transaction;
   const owner = await getProfileRow(tx, userId);
-  if (phone === owner.phone && !owner.phoneVerified)
+  if (phone === owner.phone && !owner.phoneVerified) {
     throw new HttpError(409, 'own_number', "phone is the owner's number, which is not verified");
+  }
   await enforceRateLimit(tx, 'invitationsPerNumber', phone, now);
-  await queueSms(
+  const queueResult = await queueSms(
     tx,
     [
       {
@@ -36,6 +37,7 @@ async function sendInvitation(
     ],
     now,
   );
+  assertNotCapped(queueResult);
   return updateCaregiverRow(transaction, id, {
     status: 'pending',
     invitedAt: now,
@@ -52,8 +54,9 @@ async function requestConsent(
   const isDuplicate = (await listCaregivers(transaction)).some(
     (other) => other.id !== id && other.phone === phone,
   );
-  if (isDuplicate)
+  if (isDuplicate) {
     throw new HttpError(409, 'duplicate_caregiver', 'Another caregiver has this phone');
+  }
   if (await isOptedOut(transaction.tx, phone)) {
     return updateCaregiverRow(transaction, id, {
       status: 'opted_out',

@@ -72,8 +72,9 @@ export async function markDosesByReply(
   }
   const [reminder] = openReminders;
   if (!reminder) return { kind: 'reply', owner: null, body: REPLY_TEXTS.noOpenDose };
-  if (openReminders.length > 1)
+  if (openReminders.length > 1) {
     return { kind: 'reply', owner: null, body: REPLY_TEXTS.ambiguousDose };
+  }
 
   await runUserTransaction(context, reminder.userId, async (transaction) => {
     const { tx, now } = transaction;

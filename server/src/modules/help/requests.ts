@@ -6,27 +6,17 @@ import {
   type HelpRequestInput,
   type Position,
 } from '@evenkeel/domain/helpRequests';
-import { buildAllClearText, buildHelpText } from '@evenkeel/domain/smsTexts';
+import { buildHelpText } from '@evenkeel/domain/smsTexts';
 import { addMilliseconds, getEarlier, SECOND_MS, type Timestamp } from '@evenkeel/domain/time';
-import { and, eq } from 'drizzle-orm';
-import { SMS_SEND_TIMEOUT_MS } from '../../adapters/smsSender';
 import { helpRecipients } from '../../db/schema/help';
-import { smsMessages } from '../../db/schema/sms';
 import { HttpError } from '../../http/errors';
 import { generateToken, hashSecret } from '../auth/secrets';
 import { listCaregivers } from '../caregivers/queries';
 import { getProfileRow } from '../profile/queries';
-import { buildDeduplicationKey, cancelPendingSms, queueSms, type SmsDraft } from '../sms/outbox';
+import { buildDeduplicationKey, queueSms, type SmsDraft } from '../sms/outbox';
 import type { UserTransaction } from '../sync/revisions';
 import { refreshHelpRequest } from './deliveries';
-import {
-  findHelpRequest,
-  getHelpRequest,
-  listHelpTexts,
-  NO_LOCATION,
-  saveHelpRequest,
-  type HelpRequestRow,
-} from './queries';
+import { findHelpRequest, getHelpRequest, saveHelpRequest, type HelpRequestRow } from './queries';
 
 const LOCATION_TOKEN_BYTES = 16;
 
@@ -44,17 +34,16 @@ async function queueHelpTexts(
 ): Promise<void> {
   const { tx, userId, now } = transaction;
   const recipients = (await listCaregivers(transaction)).filter(isHelpRecipient);
-  if (recipients.length === 0)
+  if (recipients.length === 0) {
     throw new HttpError(
       409,
       'no_confirmed_caregiver',
       'No confirmed caregiver receives help requests',
     );
+  }
   const owner = await getProfileRow(tx, userId);
   const expiresAt = getHelpExpiryTime(request.sentAt);
 
-  // A delayed all-clear for an earlier request must not follow this one.
-  await cancelPendingSms(tx, userId, eq(smsMessages.kind, 'all_clear'));
   for (const { id: caregiverId, phone } of recipients) {
     const token = generateToken(LOCATION_TOKEN_BYTES);
     const draft: SmsDraft = {
@@ -93,11 +82,12 @@ export async function createHelpRequest(
   const { now } = transaction;
   const storedRequest = await findHelpRequest(transaction, id);
   if (storedRequest) return storedRequest;
-  if (input.historyOnly)
+  if (input.historyOnly) {
     return saveHelpRequest(transaction, id, {
       historyOnly: true,
       sentAt: getEarlier(input.sentAt ?? now, now),
     });
+  }
 
   const location =
     lat !== null && lng !== null ? toLocationFields({ ...input, lat, lng }, now) : null;
@@ -117,57 +107,4 @@ export async function saveHelpLocation(
   const request = await getHelpRequest(transaction, id);
   if (!isHelpRequestOpen(request, transaction.now)) return request;
   return saveHelpRequest(transaction, id, toLocationFields(position, transaction.now));
-}
-
-function cancelHelpTexts({ tx, userId }: UserTransaction, id: string): Promise<void> {
-  return cancelPendingSms(
-    tx,
-    userId,
-    and(eq(smsMessages.kind, 'help'), eq(smsMessages.subject, id)),
-  );
-}
-
-/** Texts each current caregiver whose help text may have left, which includes one in flight. */
-async function queueAllClearTexts(
-  transaction: UserTransaction,
-  request: HelpRequestRow,
-): Promise<void> {
-  const { tx, userId, now } = transaction;
-  const owner = await getProfileRow(tx, userId);
-  const currentPhones = (await listCaregivers(transaction)).map((caregiver) => caregiver.phone);
-  const drafts = (await listHelpTexts(transaction, request.id))
-    .filter(
-      ({ attemptCount, status, phone }) =>
-        attemptCount > 0 && status !== 'failed' && currentPhones.includes(phone),
-    )
-    .map(({ phone, status }): SmsDraft => ({
-      kind: 'all_clear',
-      owner,
-      recipient: phone,
-      subject: request.id,
-      body: buildAllClearText(owner, request.sentAt),
-      // Waits out a send in flight, so that the all-clear cannot arrive first.
-      availableAt: status === 'cancelled' ? addMilliseconds(now, SMS_SEND_TIMEOUT_MS) : now,
-    }));
-  await queueSms(tx, drafts, now);
-}
-
-/** An unknown id is stored as cancelled, so a cancel that overtakes its request still holds. */
-export async function cancelHelpRequest(
-  transaction: UserTransaction,
-  id: string,
-): Promise<HelpRequestRow> {
-  const request = await saveHelpRequest(transaction, id, { ...NO_LOCATION, cancelled: true });
-  await cancelHelpTexts(transaction, id);
-  await queueAllClearTexts(transaction, request);
-  return refreshHelpRequest(transaction, id);
-}
-
-export async function deleteHelpRequest(
-  transaction: UserTransaction,
-  id: string,
-): Promise<HelpRequestRow> {
-  await getHelpRequest(transaction, id);
-  await cancelHelpTexts(transaction, id);
-  return saveHelpRequest(transaction, id, { ...NO_LOCATION, deleted: true });
 }

@@ -1,4 +1,5 @@
 import {
+  helpCancellationSchema,
   helpRequestInputSchema,
   helpRequestSchema,
   positionSchema,
@@ -7,15 +8,11 @@ import * as z from 'zod';
 import { describeRawResponse, idParamsSchema, type Routes } from '../../http/routes';
 import { requireSession } from '../auth/authentication';
 import { runUserTransaction } from '../sync/revisions';
-import { refreshHelpRequest } from './deliveries';
+import { cancelHelpRequest, deleteHelpRequest } from './cancellation';
+import { getHelpStatus } from './deliveries';
 import { findSharedRequest } from './locationLinks';
 import { renderExpiredPage, renderLocationPage } from './locationPage';
-import {
-  cancelHelpRequest,
-  createHelpRequest,
-  deleteHelpRequest,
-  saveHelpLocation,
-} from './requests';
+import { createHelpRequest, saveHelpLocation } from './requests';
 
 const response = { 200: helpRequestSchema };
 
@@ -40,10 +37,7 @@ export const helpRoutes: Routes = async (app, { context }) => {
   app.get(
     '/help-requests/:id',
     { schema: { summary: 'Get a request and its deliveries', params: idParamsSchema, response } },
-    ({ user, params }) =>
-      runUserTransaction(context, user.id, (transaction) =>
-        refreshHelpRequest(transaction, params.id),
-      ),
+    ({ user, params }) => getHelpStatus({ tx: context.db, userId: user.id }, params.id),
   );
 
   app.put(
@@ -68,12 +62,13 @@ export const helpRoutes: Routes = async (app, { context }) => {
       schema: {
         summary: 'Undo a request, or text an all-clear if it was sent',
         params: idParamsSchema,
+        body: helpCancellationSchema,
         response,
       },
     },
-    ({ user, params }) =>
+    ({ user, params, body }) =>
       runUserTransaction(context, user.id, (transaction) =>
-        cancelHelpRequest(transaction, params.id),
+        cancelHelpRequest(transaction, params.id, body?.sentAt),
       ),
   );
 

@@ -14,8 +14,9 @@ export function getUserDirectory(userId: string): string {
 }
 
 export function assertMemoSize(byteCount: number): void {
-  if (byteCount > MAX_MEMO_BYTES)
+  if (byteCount > MAX_MEMO_BYTES) {
     throw new HttpError(413, 'file_too_large', `Memo audio exceeds ${MAX_MEMO_BYTES} bytes`);
+  }
 }
 
 async function findMemo(
@@ -74,8 +75,9 @@ export async function openMemoAudio(
   id: string,
 ): Promise<StoredFile> {
   const remotePath = (await findMemo(db, userId, id))?.remotePath;
-  if (!remotePath) throw createNotFoundError('Memo audio');
-  return fileStorage.openFile(remotePath);
+  const file = remotePath && (await fileStorage.openFile(remotePath));
+  if (!file) throw createNotFoundError('Memo audio');
+  return file;
 }
 
 export async function eraseDeletedMemoAudio(

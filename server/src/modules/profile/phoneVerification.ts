@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CODE_LIFETIME_MINUTES } from '@evenkeel/domain/auth';
-import { buildPhoneCodeText, DAILY_SMS_CAP } from '@evenkeel/domain/smsTexts';
+import { buildPhoneCodeText } from '@evenkeel/domain/smsTexts';
 import { addMilliseconds, MINUTE_MS } from '@evenkeel/domain/time';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -9,7 +9,7 @@ import { HttpError } from '../../http/errors';
 import { enforceRateLimit } from '../auth/rateLimits';
 import { issueVerificationCode, redeemVerificationCode } from '../auth/verificationCodes';
 import { assertNotOptedOut } from '../sms/optOuts';
-import { queueSms } from '../sms/outbox';
+import { assertNotCapped, queueSms } from '../sms/outbox';
 import { runUserTransaction } from '../sync/revisions';
 import { getProfileRow, type ProfileRow } from './queries';
 
@@ -20,7 +20,7 @@ function getCodeSubject({ userId, phone }: ProfileRow): string {
 
 /** The app calls this only after the user agrees to texts, so it also records that consent. */
 export async function sendPhoneCode(context: ServerContext, userId: string): Promise<void> {
-  const { cappedCount } = await runUserTransaction(context, userId, async ({ tx, now }) => {
+  const queueResult = await runUserTransaction(context, userId, async ({ tx, now }) => {
     const owner = await getProfileRow(tx, userId);
     await assertNotOptedOut(tx, owner.phone);
     await enforceRateLimit(tx, 'phoneCodesPerNumber', owner.phone, now);
@@ -42,8 +42,7 @@ export async function sendPhoneCode(context: ServerContext, userId: string): Pro
     await tx.update(profiles).set({ smsConsentAt: now }).where(eq(profiles.userId, userId));
     return result;
   });
-  if (cappedCount > 0)
-    throw new HttpError(429, 'sms_cap_reached', `Daily cap of ${DAILY_SMS_CAP} texts reached`);
+  assertNotCapped(queueResult);
 }
 
 export async function verifyPhoneCode(
@@ -53,8 +52,9 @@ export async function verifyPhoneCode(
 ): Promise<void> {
   const owner = await getProfileRow(db, userId);
   // Not 401, which tells a signed-in client that its session has ended.
-  if (!(await redeemVerificationCode(db, getCodeSubject(owner), code, clock.getNow())))
+  if (!(await redeemVerificationCode(db, getCodeSubject(owner), code, clock.getNow()))) {
     throw new HttpError(400, 'invalid_code', 'Wrong or expired code');
+  }
   await db
     .update(profiles)
     .set({ phoneVerified: true })

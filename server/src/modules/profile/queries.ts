@@ -47,11 +47,12 @@ export async function findProfileRow(
 /** For an operation that needs the owner's name, number or time zone. */
 export async function getProfileRow(db: Database, userId: string): Promise<ProfileRow> {
   const profile = await findProfileRow(db, userId);
-  if (!profile)
+  if (!profile) {
     throw new HttpError(
       409,
       'profile_required',
       'The account has no profile: call PUT /profile first',
     );
+  }
   return profile;
 }

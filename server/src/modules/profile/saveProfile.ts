@@ -1,7 +1,10 @@
 import type { ProfileInput } from '@evenkeel/domain/profile';
 import { mergeTimeZoneHistories, recordTimeZone } from '@evenkeel/domain/timeZoneHistory';
+import { and, eq } from 'drizzle-orm';
 import { profiles } from '../../db/schema/accounts';
+import { smsMessages } from '../../db/schema/sms';
 import { replanUserDoses } from '../doses/planning';
+import { cancelPendingSms } from '../sms/outbox';
 import type { UserTransaction } from '../sync/revisions';
 import { findProfileRow } from './queries';
 
@@ -27,5 +30,12 @@ export async function saveProfile(
     .insert(profiles)
     .values({ ...fields, userId })
     .onConflictDoUpdate({ target: profiles.userId, set: fields });
+  if (storedProfile && isNewPhone) {
+    await cancelPendingSms(
+      tx,
+      userId,
+      and(eq(smsMessages.recipient, storedProfile.phone), eq(smsMessages.urgent, false)),
+    );
+  }
   await replanUserDoses(transaction);
 }

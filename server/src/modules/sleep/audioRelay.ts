@@ -28,8 +28,9 @@ function assertLocalPlaylist(playlist: string): void {
     line.startsWith('#')
       ? !/URI\s*=/i.test(line)
       : line === '' || audioFileNameSchema.safeParse(line).success;
-  if (!playlist.split(/[\r\n]/).every(isLocalLine))
+  if (!playlist.split(/[\r\n]/).every(isLocalLine)) {
     throw new HttpError(400, 'invalid_request', 'A playlist may refer only to plain file names');
+  }
 }
 
 export async function storeAudioFile(

@@ -63,12 +63,13 @@ export async function activateKit(
           or(isNull(kits.userId), eq(kits.userId, userId)),
         ),
       );
-    if (rowCount === 0)
+    if (rowCount === 0) {
       throw new HttpError(
         400,
         'invalid_activation_code',
         'Unknown or already used activation code',
       );
+    }
     await tx.update(users).set({ premium: true }).where(eq(users.id, userId));
   });
 }

@@ -7,12 +7,26 @@ import type { SmsStatus } from '../../db/schema/sms';
 /** After this time, the claim of a process that died expires and another process sends the text. */
 export const SMS_LEASE_MS = SMS_SEND_TIMEOUT_MS + 5 * SECOND_MS;
 
+// What can have made a queued `message` wrong while it waited.
+const IS_ACCOUNT_DELETED = sql`coalesce(
+  (select deleted_at is not null from users where users.id = message.user_id), false)`;
+// The answer to STOP or HELP is the one text that an opted-out number still gets.
+const IS_OPTED_OUT = sql`(message.kind <> 'consent_reply'
+  and exists (select from sms_opt_outs where phone = message.recipient))`;
+const ARE_DOSES_MARKED = sql`(message.dose_ids is not null
+  and cardinality(message.dose_ids) = (select count(*) from dose_events event
+    where event.user_id = message.user_id and event.id = any(message.dose_ids)
+      and event.status in ('taken', 'skipped') and not event.deleted))`;
+const IS_ALL_CLEAR_OVERTAKEN = sql`(message.kind = 'all_clear'
+  and exists (select from sms_messages later where later.user_id = message.user_id
+    and later.kind = 'help' and later.id > message.id and later.attempt_count > 0))`;
+
 export type ClaimedSms = {
   id: number;
   recipient: string;
   body: string;
   attemptCount: number;
-  /** The text has expired, its account is deleted, or its recipient has opted out. */
+  /** The text must no longer be sent. */
   isSuppressed: boolean;
 };
 
@@ -22,7 +36,6 @@ export async function claimSmsBatch(
   batchSize: number,
   now: Timestamp,
 ): Promise<ClaimedSms[]> {
-  // The answer to STOP or HELP is the one text that an opted-out number still gets.
   const { rows } = await db.execute<ClaimedSms>(sql`
     with claimed as (
       select id from sms_messages
@@ -30,14 +43,12 @@ export async function claimSmsBatch(
       order by available_at limit ${batchSize}
       for update skip locked
     )
-    update sms_messages
+    update sms_messages message
     set available_at = ${addMilliseconds(now, SMS_LEASE_MS)}, attempt_count = attempt_count + 1
     where id = any(array(select id from claimed))
     returning id::float8, recipient, body, attempt_count as "attemptCount",
-      expires_at <= ${now}
-      or coalesce((select deleted_at is not null from users where users.id = user_id), false)
-      or (kind <> 'consent_reply'
-        and exists (select from sms_opt_outs where phone = recipient)) as "isSuppressed"`);
+      expires_at <= ${now} or ${IS_ACCOUNT_DELETED} or ${IS_OPTED_OUT}
+        or ${ARE_DOSES_MARKED} or ${IS_ALL_CLEAR_OVERTAKEN} as "isSuppressed"`);
   return rows;
 }
 

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
-import type { SmsSendOptions } from '../../adapters/smsSender';
+import type { SmsSender, SmsSendOptions } from '../../adapters/smsSender';
 import { toHelpContext, type ServerContext } from '../../context';
 import { refreshHelpRequest } from '../help/deliveries';
 import { runUserTransaction } from '../sync/revisions';
@@ -26,13 +26,17 @@ const URGENT_SETTINGS: DispatchSettings = {
   maxConcurrentBatchCount: 1000,
   maxRetryDelayMs: 10 * SECOND_MS,
 };
-const NORMAL_SETTINGS: DispatchSettings = {
-  priority: 'normal',
-  batchSize: 1000,
-  maxConcurrentBatchCount: 4,
-  maxRetryDelayMs: 2 * MINUTE_MS,
-};
 const POLL_INTERVAL_MS = 200;
+
+function getNormalSettings({ maxConcurrentSendCount = 4000 }: SmsSender): DispatchSettings {
+  const maxConcurrentBatchCount = 4;
+  return {
+    priority: 'normal',
+    batchSize: Math.ceil(maxConcurrentSendCount / maxConcurrentBatchCount),
+    maxConcurrentBatchCount,
+    maxRetryDelayMs: 2 * MINUTE_MS,
+  };
+}
 
 export async function recordSmsOutcomes(
   context: ServerContext,
@@ -127,7 +131,7 @@ export function startSmsDispatcher(context: ServerContext): () => Promise<void> 
   const abortController = new AbortController();
   const loops = [
     runDispatchLoop(toHelpContext(context), URGENT_SETTINGS, abortController.signal),
-    runDispatchLoop(context, NORMAL_SETTINGS, abortController.signal),
+    runDispatchLoop(context, getNormalSettings(context.smsSender), abortController.signal),
   ];
   return async () => {
     abortController.abort();

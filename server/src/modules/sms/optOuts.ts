@@ -9,8 +9,9 @@ export async function isOptedOut(db: Database, phone: string): Promise<boolean> 
 }
 
 export async function assertNotOptedOut(db: Database, phone: string): Promise<void> {
-  if (await isOptedOut(db, phone))
+  if (await isOptedOut(db, phone)) {
     throw new HttpError(409, 'opted_out', 'The phone number has opted out of texts');
+  }
 }
 
 /** Returns false if the number had already opted out. */

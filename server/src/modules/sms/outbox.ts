@@ -4,6 +4,7 @@ import { addMilliseconds, HOUR_MS, toLocalDate, type Timestamp } from '@evenkeel
 import { and, eq, min, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { smsMessages, type SmsKind } from '../../db/schema/sms';
+import { HttpError } from '../../http/errors';
 
 export interface SmsDraft {
   kind: SmsKind;
@@ -119,4 +120,11 @@ export async function findOldestUnsentTime(db: Database): Promise<Timestamp | nu
     .from(smsMessages)
     .where(eq(smsMessages.status, 'pending'));
   return row?.createdAt ?? null;
+}
+
+/** For a text that the user has asked for and is waiting on. */
+export function assertNotCapped({ cappedCount }: QueueResult): void {
+  if (cappedCount > 0) {
+    throw new HttpError(429, 'sms_cap_reached', `Daily cap of ${DAILY_SMS_CAP} texts reached`);
+  }
 }

@@ -22,8 +22,9 @@ const emptyResponse = { 200: z.string().describe('Empty') };
 export const smsRoutes: Routes = async (app, { context }) => {
   app.addHook('onRequest', async (request) => {
     const secret = secretQuerySchema.safeParse(request.query).data?.secret ?? '';
-    if (!isSameSecret(secret, context.config.SMS_WEBHOOK_SECRET))
+    if (!isSameSecret(secret, context.config.SMS_WEBHOOK_SECRET)) {
       throw new HttpError(401, 'invalid_secret', 'Missing or invalid secret');
+    }
   });
 
   app.get(

@@ -13,6 +13,8 @@ interface SyncTable {
   /** Fields that a push cannot set. */
   serverFields?: string[];
   requiresPremium?: boolean;
+  /** Per user, for a table that the server reads whole. Tombstones do not count. */
+  maxRowCount?: number;
 }
 
 export const SYNC_TABLES: Record<SyncTableName, SyncTable> = {
@@ -25,9 +27,10 @@ export const SYNC_TABLES: Record<SyncTableName, SyncTable> = {
   doseEvents: { table: doseEvents },
   medications: {
     table: medications,
+    maxRowCount: 200,
     erasedFields: { name: '', termCode: null, unit: '', form: '' },
   },
-  medicationSchedules: { table: medicationSchedules },
+  medicationSchedules: { table: medicationSchedules, maxRowCount: 5000 },
   memos: { table: memos, erasedFields: { title: '', fileUri: '' }, serverFields: ['remotePath'] },
   rings: { table: rings, requiresPremium: true },
   sleepSessions: {
