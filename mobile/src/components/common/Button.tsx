@@ -12,6 +12,7 @@ const VARIANT_COLORS = {
   primary: { label: 'onBrand', border: 'brand' },
   secondary: { label: 'brandText', border: 'brand' },
   danger: { label: 'negative', border: 'negative' },
+  emergency: { label: 'onHelp', border: 'help' },
   plain: { label: 'textMuted', border: 'transparent' },
 } satisfies Record<string, Record<string, ColorName>>;
 
@@ -45,7 +46,13 @@ export function Button({
       disabled={isBusy}
       aria-busy={isBusy}
       aria-label={accessibilityLabel}
-      style={[styles.button, !isCompact && styles.regular, { borderColor: colors[border] }, style]}
+      style={[
+        styles.button,
+        !isCompact && styles.regular,
+        { borderColor: colors[border] },
+        variant === 'emergency' && { backgroundColor: colors.help },
+        style,
+      ]}
     >
       {variant === 'primary' && (
         <LinearGradient colors={[colors.brand, colors.brandDeep]} style={StyleSheet.absoluteFill} />

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useDialer } from '../../hooks/useDialer';
 import { Button } from '../common/Button';
 
-export function Call911Button(): ReactElement {
+interface Call911ButtonProps {
+  variant?: 'danger' | 'emergency';
+}
+
+export function Call911Button({ variant = 'danger' }: Call911ButtonProps): ReactElement {
   const dialNumber = useDialer();
-  return <Button variant="danger" icon="call" label="Call 911" onPress={() => dialNumber('911')} />;
+  return (
+    <Button variant={variant} icon="call" label="Call 911" onPress={() => dialNumber('911')} />
+  );
 }

@@ -12,7 +12,7 @@ export function ProlongedSeizurePrompt(): ReactElement {
       <AppText variant="heading" color="negative" role="alert" isCentered>
         {PROMPT}
       </AppText>
-      <Call911Button />
+      <Call911Button variant="emergency" />
     </>
   );
 }

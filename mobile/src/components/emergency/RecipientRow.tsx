@@ -9,7 +9,7 @@ import { IconButton } from '../common/IconButton';
 import { ListRow, type RowContent } from '../common/ListRow';
 
 const STATUS_CONTENT: Record<HelpDelivery['status'], Omit<RowContent, 'title'>> = {
-  queued: { icon: 'time-outline', iconColor: 'textMuted', detail: 'Not confirmed yet' },
+  queued: { icon: 'time-outline', iconColor: 'textMuted', detail: 'Waiting for delivery' },
   sent: { icon: 'checkmark', iconColor: 'textMuted', detail: 'Sent to their carrier' },
   delivered: { icon: 'checkmark-done', iconColor: 'positive', detail: 'Delivered' },
   failed: { icon: 'alert', iconColor: 'negative', detail: 'Not delivered' },

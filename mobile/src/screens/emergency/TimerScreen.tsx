@@ -37,6 +37,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
     );
   }
   const { startedAt } = runningTimer;
+  const isProlonged = elapsedSec >= PROLONGED_SEIZURE_SEC;
 
   function stopAndLog(): void {
     stopTimer();
@@ -69,8 +70,13 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
         >
           {formatMinutesSeconds(elapsedSec)}
         </AppText>
-        {elapsedSec >= PROLONGED_SEIZURE_SEC && <ProlongedSeizurePrompt />}
-        <Button icon="stop" label="Stop and log" onPress={stopAndLog} />
+        {isProlonged && <ProlongedSeizurePrompt />}
+        <Button
+          variant={isProlonged ? 'secondary' : 'primary'}
+          icon="stop"
+          label="Stop and log"
+          onPress={stopAndLog}
+        />
       </Card>
       <FirstAidGuide />
       <Button variant="plain" label="Discard timer" onPress={discardTimer} />
