@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { createDiskFileStorage } from '@evenkeel/server/adapters/fileStorage';
 import { systemClock } from '@evenkeel/server/adapters/systemClock';
-import { buildApp } from '@evenkeel/server/app';
+import { createBaseApp, registerRoutes } from '@evenkeel/server/app';
 import type { AppConfig } from '@evenkeel/server/config';
 import { createServerContext, type ServerContext } from '@evenkeel/server/context';
 import { createLogger } from '@evenkeel/server/logger';
@@ -34,11 +34,13 @@ export async function buildDevApp(
     fileStorage,
   });
 
-  const app = await buildApp(context);
+  const app = await createBaseApp(context);
+  // Before the routes, so that a 401 from their authentication hook has the CORS headers too.
   await app.register(cors, {
     origin: [`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`],
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
   });
+  await registerRoutes(app, context);
   await app.register(formBody);
 
   app.get('/', (_request, reply) => reply.redirect('/inbox'));

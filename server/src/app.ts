@@ -24,7 +24,8 @@ import { syncRoutes } from './modules/sync/routes';
 // Long enough to upload the largest memo over a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
-export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
+/** A Fastify instance with the plugins and handlers that every route shares. */
+export async function createBaseApp(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
@@ -53,7 +54,10 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
     transform: jsonSchemaTransform,
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}
 
+export async function registerRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
   await app.register(authRoutes, { context });
   await app.register(profileRoutes, { context });
   await app.register(syncRoutes, { context });
@@ -66,5 +70,10 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   await app.register(hubRoutes, { context });
   await app.register(accountRoutes, { context });
   await app.register(healthRoutes, { context });
+}
+
+export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
+  const app = await createBaseApp(context);
+  await registerRoutes(app, context);
   return app;
 }
