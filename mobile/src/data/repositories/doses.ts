@@ -6,7 +6,7 @@ import {
   type TimeRange,
   type Timestamp,
 } from '@evenkeel/domain/time';
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor, WriteTransaction } from '../database';
 import { createPageQuery, matchPage, matchTimeRange, type PageQuery } from '../paging';
 import { doseEvents, medications, plannedDoses } from '../schema/medications';
@@ -28,35 +28,17 @@ function selectMarkedDoses(
   condition: SQL | undefined,
   limit = -1,
 ): Promise<Dose[]> {
-  const {
-    id,
-    medicationId,
-    localDate,
-    slotId,
-    scheduledAt,
-    doseAmount,
-    status,
-    actedAt,
-    seizureId,
-  } = doseEvents;
+  const { updatedAt, deleted, isPending, rejectionReason, ...doseColumns } =
+    getTableColumns(doseEvents);
   return db
-    .select({
-      id,
-      medicationId,
-      localDate,
-      slotId,
-      scheduledAt,
-      doseAmount,
-      status,
-      actedAt,
-      seizureId,
-      medicationName: medications.name,
-      unit: medications.unit,
-    })
+    .select({ ...doseColumns, medicationName: medications.name, unit: medications.unit })
     .from(doseEvents)
-    .innerJoin(medications, and(eq(medications.id, medicationId), isNotDeleted(medications)))
+    .innerJoin(
+      medications,
+      and(eq(medications.id, doseEvents.medicationId), isNotDeleted(medications)),
+    )
     .where(and(IS_MARKED_EVENT, condition))
-    .orderBy(desc(actedAt), desc(id))
+    .orderBy(desc(doseEvents.actedAt), desc(doseEvents.id))
     .limit(limit);
 }
 
