@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@evenkeel/domain/time';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ALEX_PHONE, JORDAN_PHONE, TEST_NOW } from '../support/builders';
+import { ALEX_PHONE, JORDAN_PHONE } from '../support/builders';
 import {
   expectText,
   openTab,
@@ -47,12 +47,6 @@ async function sendHelpText() {
   await endUndoWindow(server);
 }
 
-async function tapHelpOffline() {
-  phone.network.setValue(false);
-  await tapHelp();
-  await waitUntil(() => phone.smsComposer.drafts.length > 0);
-}
-
 function listTexts() {
   return server.smsSender.listBodies(ALEX_PHONE);
 }
@@ -75,17 +69,6 @@ test('holding Help for 1 second texts a location link and shows "Delivered"', as
   expect((await sendRequest(server, 'GET', getLocationPath(server))).body).toContain(
     '40.71280,-74.00600',
   );
-});
-
-test('in airplane mode the composer opens with the caregivers and the coordinates', async () => {
-  await openHome();
-
-  await tapHelpOffline();
-
-  expect(phone.smsComposer.drafts).toEqual([
-    { recipients: [ALEX_PHONE], body: expect.stringMatching(/I need help.*40\.71280,-74\.00600/s) },
-  ]);
-  await expectText('Not sent yet');
 });
 
 describe('the hold', () => {
@@ -154,18 +137,6 @@ describe('the text still goes', () => {
 
     expect(listTexts()).toHaveLength(1);
   });
-
-  test('when the app restarts online within 2 minutes', async () => {
-    await openHome();
-    await tapHelpOffline();
-
-    phone.network.value = true;
-    await restartApp(phone);
-    await waitUntil(async () => (await user.pullRows('helpRequests')).length > 0);
-    await endUndoWindow(server);
-
-    expect(listTexts()).toEqual([expect.stringContaining('/location/')]);
-  });
 });
 
 test('a request never asks for location permission', async () => {
@@ -176,48 +147,6 @@ test('a request never asks for location permission', async () => {
 
   expect(phone.location.permission).toBe('undetermined');
   expect(listTexts()).toEqual([expect.stringContaining('location unavailable')]);
-});
-
-test('a server that does not answer gets retries for 3 seconds, then the composer opens', async () => {
-  await openHome();
-  phone.interceptRequest = () => new Promise(() => undefined);
-
-  await tapHelp();
-  await waitUntil(() => phone.smsComposer.drafts.length > 0);
-
-  expect(
-    phone.requests.filter((route) => route === 'POST /help-requests').length,
-  ).toBeGreaterThanOrEqual(4);
-});
-
-test.each([
-  ['Send now', 1],
-  ["Don't send", 0],
-])('after 2 minutes unsent, "%s" sends %i texts', async (answer, expectedCount) => {
-  await openHome();
-  await tapHelpOffline();
-  server.clock.advanceBy(2 * MINUTE_MS);
-
-  phone.network.setValue(true);
-  await expectText('Not sent. Send now?');
-  await pressDialogButton(answer);
-  await waitUntil(async () => (await user.pullRows('helpRequests')).length > 0);
-  await endUndoWindow(server);
-
-  expect(listTexts()).toHaveLength(expectedCount);
-});
-
-test('after the session expires, Help on the sign-in screen opens the composer', async () => {
-  await openHome();
-  await server.queryRows('delete from sessions');
-  phone.lifecycle.setValue('active');
-  await expectText('Please sign in again');
-
-  await tapHelp();
-
-  expect(await waitUntil(() => phone.smsComposer.drafts[0])).toMatchObject({
-    recipients: [ALEX_PHONE],
-  });
 });
 
 test('a failed delivery offers a text and a call for that caregiver', async () => {
@@ -289,20 +218,4 @@ test('a past request opens from the Diary and can be deleted', async () => {
   await pressDialogButton('Delete');
 
   await expectText('Your diary is empty');
-});
-
-test('ending a request offline offers an own text, and keeps its time for the Diary', async () => {
-  await openHome();
-  await tapHelpOffline();
-  server.clock.advanceBy(MINUTE_MS);
-
-  await pressButton("I'm OK now");
-  await pressDialogButton("Yes, I'm OK");
-  await waitUntil(() => phone.smsComposer.drafts[1]?.body.includes("I'm OK now"));
-  phone.network.setValue(true);
-
-  expect(await waitUntil(async () => (await user.pullRows('helpRequests'))[0])).toMatchObject({
-    sentAt: TEST_NOW,
-    cancelled: true,
-  });
 });

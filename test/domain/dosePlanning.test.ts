@@ -1,5 +1,5 @@
 import { formatAdherence } from '@evenkeel/domain/adherence';
-import { getDoseId } from '@evenkeel/domain/dosePlanning';
+import { getDoseId, getPlanEndDate } from '@evenkeel/domain/dosePlanning';
 import { getDailyTotal } from '@evenkeel/domain/schedules';
 import { buildTimeZoneHistory, NEW_YORK, parseLocalTime } from '../support/builders';
 import { planVersions } from '../support/medications';
@@ -26,6 +26,10 @@ test.each([
   ['repeated', '01:30', '2027-11-07', '2027-11-07T05:30:00.000Z'],
 ])('a time that daylight saving has %s gives one dose', (_change, time, date, expectedTime) => {
   expect(planTimes([{ times: [time] }], date)).toEqual([expectedTime]);
+});
+
+test('a plan covers 7 local days, today included', () => {
+  expect(getPlanEndDate(parseLocalTime('2027-02-01 23:00'), NEW_YORK)).toBe('2027-02-07');
 });
 
 test('no dose exists for a time before the medication was entered', () => {
