@@ -36,11 +36,11 @@ export interface Dose extends Omit<DoseEvent, 'updatedAt' | 'deleted'> {
   unit: string;
 }
 
-/** "Levetiracetam 750 mg" */
+/** "Levetiracetam 750 mg", with a no-break space so that the amount and unit wrap together. */
 export function formatDoseTitle({ medicationName, doseAmount, unit }: Dose): string {
   return doseAmount === null
     ? medicationName
-    : `${medicationName} ${formatAmount(doseAmount, unit)}`;
+    : `${medicationName} ${formatAmount(doseAmount, unit).replace(' ', '\u00A0')}`;
 }
 
 /** True once the user has taken or skipped the dose. */
