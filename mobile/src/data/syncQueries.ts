@@ -10,12 +10,8 @@ import { EPOCH, type Timestamp } from '@evenkeel/domain/time';
 import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from './database';
 import { syncCursors } from './schema/device';
+import { isPending } from './syncedColumns';
 import { SYNCED_TABLES, upsertRows, type SyncedTable } from './syncedRows';
-
-// A literal, because SQLite does not match a bound parameter to a partial index.
-function isPending(table: SyncedTable): SQL {
-  return sql`${table.isPending} = 1`;
-}
 
 function unionPushTables(buildSelect: (table: SyncedTable, tableName: PushTableName) => SQL): SQL {
   return sql.join(

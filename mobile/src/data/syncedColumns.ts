@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -17,11 +17,14 @@ export const syncedColumns = {
   rejectionReason: text(),
 };
 
+// A literal, because SQLite does not match a bound parameter to a partial index.
+export function isPending(table: { isPending: SQLiteColumn }): SQL {
+  return sql`${table.isPending} = 1`;
+}
+
 export function createPendingIndex(
   tableName: string,
   table: Record<'id' | 'isPending', SQLiteColumn>,
 ): IndexBuilder {
-  return index(`${tableName}Pending`)
-    .on(table.id)
-    .where(sql`${table.isPending} = 1`);
+  return index(`${tableName}Pending`).on(table.id).where(isPending(table));
 }

@@ -73,38 +73,35 @@ export async function findRow<Name extends SyncTableName>(
   return row ?? null;
 }
 
-async function writeRow(
+/** Inserts or replaces a row and marks it for the next push. */
+export async function saveRow<Name extends PushTableName>(
   { db, now }: WriteTransaction,
-  tableName: PushTableName,
-  row: Omit<SyncedRow, 'updatedAt'>,
+  tableName: Name,
+  row: RowFields<SyncRow<Name>> & { id: string },
 ): Promise<void> {
-  const table = SYNCED_TABLES[tableName];
+  const table: SyncedTable = SYNCED_TABLES[tableName];
   const [storedRow] = await db
     .select({ updatedAt: sql<string>`${table.updatedAt}` })
     .from(table)
     .where(eq(table.id, row.id));
   const updatedAt = storedRow ? getNextTimestamp(storedRow.updatedAt, now) : now;
-  await upsertRows(db, tableName, [{ ...row, updatedAt }], 'local');
+  await upsertRows(db, tableName, [{ ...row, updatedAt, deleted: false }], 'local');
 }
 
-/** Inserts or replaces a row and marks it for the next push. */
-export function saveRow<Name extends PushTableName>(
-  transaction: WriteTransaction,
-  tableName: Name,
-  row: RowFields<SyncRow<Name>> & { id: string },
-): Promise<void> {
-  return writeRow(transaction, tableName, { ...row, deleted: false });
-}
-
+/** Applies `changes` to the rows that match `condition`, in one statement. */
 export async function updateRows<Name extends PushTableName>(
-  transaction: WriteTransaction,
+  { db, now }: WriteTransaction,
   tableName: Name,
   condition: SQL | undefined,
   changes: Partial<SyncRow<Name>>,
 ): Promise<void> {
-  for (const row of await listRows(transaction.db, tableName, condition)) {
-    await writeRow(transaction, tableName, { ...row, ...changes });
-  }
+  const rows: SyncedRow[] = await listRows(db, tableName, condition);
+  const changedRows = rows.map((row) => ({
+    ...row,
+    ...changes,
+    updatedAt: getNextTimestamp(row.updatedAt, now),
+  }));
+  await upsertRows(db, tableName, changedRows, 'local');
 }
 
 export function updateRow<Name extends PushTableName>(
@@ -116,19 +113,13 @@ export function updateRow<Name extends PushTableName>(
   return updateRows(transaction, tableName, eq(SYNCED_TABLES[tableName].id, id), changes);
 }
 
-/** Turns the rows that match `condition` into tombstones, in one statement. */
-export async function deleteRows(
-  { db, now }: WriteTransaction,
+/** Turns the rows that match `condition` into tombstones. */
+export function deleteRows(
+  transaction: WriteTransaction,
   tableName: PushTableName,
   condition: SQL | undefined,
 ): Promise<void> {
-  const rows = await listRows(db, tableName, condition);
-  const tombstones = rows.map((row) => ({
-    ...row,
-    deleted: true,
-    updatedAt: getNextTimestamp(row.updatedAt, now),
-  }));
-  await upsertRows(db, tableName, tombstones, 'local');
+  return updateRows(transaction, tableName, condition, { deleted: true });
 }
 
 export function deleteRow(
