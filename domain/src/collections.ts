@@ -2,6 +2,11 @@ export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): nu
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** `items` must not be empty. */
+export function averageBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return sumBy(items, getValue) / items.length;
+}
+
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

@@ -1,5 +1,5 @@
 import { getAdherencePercent, type DoseCounts } from './adherence';
-import { groupBy, sumBy } from './collections';
+import { averageBy, groupBy } from './collections';
 import { formatCount, formatMonthDay, formatRate } from './format';
 import { formatMedicationChange, type MedicationChange } from './medicationChanges';
 import { getWeekIndex } from './periods';
@@ -64,7 +64,7 @@ export function describeAdherenceAndSeizures({
   );
   return [...weeksByDescription]
     .map(([description, group]) => {
-      const average = sumBy(group, ({ seizureCount }) => seizureCount) / group.length;
+      const average = averageBy(group, ({ seizureCount }) => seizureCount);
       return `In ${formatCount(group.length, 'week')} with ${description}, seizures averaged ${formatRate(average)} a week.`;
     })
     .join(' ');

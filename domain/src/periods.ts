@@ -10,6 +10,11 @@ import {
 /** A number of days that end today, or fixed dates. */
 export type Period = number | DateRange;
 
+/** The fixed length of a period of months: 30, 91, 182 and 365 days for 1, 3, 6 and 12. */
+export function countDaysInMonths(monthCount: number): number {
+  return Math.floor((365 * monthCount) / 12);
+}
+
 export function resolvePeriod(period: Period, today: LocalDate): DateRange {
   return typeof period === 'number' ? getTrailingDateRange(today, period) : period;
 }

@@ -1,21 +1,13 @@
 import type { Memo } from '@evenkeel/domain/memos';
 import { useServices } from '../contexts/ServicesContext';
-import { ALL_TIME, createPageQuery, PAGE_SIZE, toPage } from '../data/paging';
+import { ALL_TIME, createPageQuery, PAGE_SIZE } from '../data/paging';
 import { deleteMemo, listMemos, listReportMemos } from '../data/repositories/memos';
 import { findRow, updateRow } from '../data/syncedRows';
-import {
-  useDatabaseQuery,
-  usePagedQuery,
-  type PagedQueryState,
-  type QueryState,
-} from './useDatabaseQuery';
+import { useDatabaseQuery, type QueryState } from './useDatabaseQuery';
 
-export function useMemos(): PagedQueryState<Memo> {
-  return usePagedQuery(['memos'], async (db, before) =>
-    toPage(
-      await listMemos(db, createPageQuery(ALL_TIME, PAGE_SIZE, before)),
-      ({ createdAt, id }) => ({ time: createdAt, id }),
-    ),
+export function useLatestMemos(): QueryState<Memo[]> {
+  return useDatabaseQuery(['latestMemos'], (db) =>
+    listMemos(db, createPageQuery(ALL_TIME, PAGE_SIZE)),
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useServices } from '../../contexts/ServicesContext';
-import { useMemos, useVoiceMemo } from '../../hooks/useMemos';
+import { useLatestMemos, useVoiceMemo } from '../../hooks/useMemos';
 import type { SeizureFormValues } from '../../services/forms/seizureFormSchema';
 import { Button } from '../common/Button';
 import { Field } from '../forms/Field';
@@ -19,7 +19,7 @@ export function MemoLinkField({ control }: MemoLinkFieldProps): ReactElement {
   const {
     field: { value: memoId, onChange },
   } = useController({ control, name: 'memoId' });
-  const { data: latestMemos = [] } = useMemos();
+  const { data: latestMemos = [] } = useLatestMemos();
   const { data: linkedMemo } = useVoiceMemo(memoId);
   const memos =
     linkedMemo && !latestMemos.some(({ id }) => id === linkedMemo.id)

@@ -1,4 +1,4 @@
-import { sumBy } from '@evenkeel/domain/collections';
+import { averageBy } from '@evenkeel/domain/collections';
 import { formatCount } from '@evenkeel/domain/format';
 import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
 import { getSleepDate } from '@evenkeel/domain/sleepText';
@@ -26,7 +26,7 @@ export function ScoreTrendCard({ sessions }: ScoreTrendCardProps): ReactElement 
     .reverse();
   if (nights.length < 2) return null;
   const scores = nights.map(({ score }) => score);
-  const averageScore = Math.round(sumBy(scores, (score) => score) / scores.length);
+  const averageScore = Math.round(averageBy(nights, ({ score }) => score));
   return (
     <Card title="Sleep score">
       <PercentChart

@@ -1,6 +1,6 @@
 import { WELLNESS_DISCLAIMER } from '@evenkeel/domain/disclaimer';
 import { formatCount, formatDateRange } from '@evenkeel/domain/format';
-import { resolvePeriod, type Period } from '@evenkeel/domain/periods';
+import { countDaysInMonths, resolvePeriod, type Period } from '@evenkeel/domain/periods';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -20,16 +20,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import { shareReport } from '../../services/report/shareReport';
 
 const PERIOD_PRESETS = [
-  { value: 30, label: '30 days' },
-  { value: 91, label: '3 months' },
-  { value: 182, label: '6 months' },
-  { value: 365, label: '1 year' },
+  { value: countDaysInMonths(1), label: '30 days' },
+  { value: countDaysInMonths(3), label: '3 months' },
+  { value: countDaysInMonths(6), label: '6 months' },
+  { value: countDaysInMonths(12), label: '1 year' },
 ];
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactElement {
   const services = useServices();
   const profile = useProfile();
-  const [period, setPeriod] = useState<Period>(91);
+  const [period, setPeriod] = useState<Period>(countDaysInMonths(3));
   const [progressText, setProgressText] = useState('');
   const range = resolvePeriod(period, useToday());
   const { data: memos = [] } = useReportMemos();

@@ -1,5 +1,6 @@
 import { WELLNESS_DISCLAIMER } from '@evenkeel/domain/disclaimer';
 import { formatCount } from '@evenkeel/domain/format';
+import { countDaysInMonths } from '@evenkeel/domain/periods';
 import type { LabeledCount } from '@evenkeel/domain/seizureStatistics';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -22,7 +23,6 @@ const MONTH_OPTIONS = [1, 3, 6, 12].map((monthCount) => ({
   label: `${monthCount} mo`,
   accessibilityLabel: formatCount(monthCount, 'month'),
 }));
-const DAYS_PER_MONTH = 365 / 12;
 
 function SeizureCountsCard({
   title,
@@ -64,7 +64,7 @@ export function TrendsScreen(): ReactElement {
         onChange={setMonthCount}
       />
       <SyncNotice />
-      <QueryView query={usePeriodSummary(Math.floor(monthCount * DAYS_PER_MONTH))}>
+      <QueryView query={usePeriodSummary(countDaysInMonths(monthCount))}>
         {(summary) => (
           <>
             <FrequencyCard

@@ -1,5 +1,5 @@
 import { formatAdherence } from '@evenkeel/domain/adherence';
-import { sumBy } from '@evenkeel/domain/collections';
+import { averageBy } from '@evenkeel/domain/collections';
 import { RING_DISCLAIMER, WELLNESS_DISCLAIMER } from '@evenkeel/domain/disclaimer';
 import {
   formatCount,
@@ -17,7 +17,6 @@ import { formatTimeZone } from '@evenkeel/domain/regions';
 import { getDailyTotal } from '@evenkeel/domain/schedules';
 import { formatFrequencyChange, type SeizureTypeSummary } from '@evenkeel/domain/seizureStatistics';
 import { getSeverityLabel } from '@evenkeel/domain/severity';
-import type { SleepSummary } from '@evenkeel/domain/sleepSessions';
 import { formatSleepDuration } from '@evenkeel/domain/sleepText';
 import { toLocalDate } from '@evenkeel/domain/time';
 import { renderWeeklyChart } from './reportChart';
@@ -114,14 +113,12 @@ function renderShortList(title: string, items: string[], maxCount: number): Html
 function renderSleepSummary({ sleepSessions }: ReportData): Html {
   const nights = sleepSessions.filter(({ score }) => score !== null);
   if (nights.length === 0) return html``;
-  const getAverage = (getValue: (night: SleepSummary) => number): number =>
-    sumBy(nights, getValue) / nights.length;
-  const averageSec = getAverage(({ validSec }) => validSec);
+  const averageSec = averageBy(nights, ({ validSec }) => validSec);
   const averages = [
     formatSleepDuration(averageSec),
-    `score ${Math.round(getAverage(({ score }) => score ?? 0))}`,
-    `oxygen ${formatRate(getAverage(({ avgSpo2 }) => avgSpo2))}%`,
-    `${formatRate((3600 * getAverage(({ dipCount }) => dipCount)) / averageSec)} oxygen dips an hour`,
+    `score ${Math.round(averageBy(nights, ({ score }) => score ?? 0))}`,
+    `oxygen ${formatRate(averageBy(nights, ({ avgSpo2 }) => avgSpo2))}%`,
+    `${formatRate((3600 * averageBy(nights, ({ dipCount }) => dipCount)) / averageSec)} oxygen dips an hour`,
   ];
   const lowestSpo2 = Math.min(...nights.map(({ minSpo2 }) => minSpo2));
   return html`<h2>Sleep <small>${RING_DISCLAIMER}</small></h2>

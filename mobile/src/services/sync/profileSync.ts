@@ -17,9 +17,9 @@ export async function applyServerProfile(
 async function sendProfileChanges(
   { api }: ServiceContext,
   changes: Partial<Profile>,
-): Promise<Profile> {
+): Promise<void> {
   const serverProfile = await api.sendRequest<Profile>('GET', '/profile');
-  return api.sendRequest<Profile>('PUT', '/profile', { ...serverProfile, ...changes });
+  await api.sendRequest('PUT', '/profile', { ...serverProfile, ...changes });
 }
 
 export async function pushProfileChanges(context: ServiceContext): Promise<void> {
