@@ -3,7 +3,7 @@ import { HelpStatusScreen } from '../screens/emergency/HelpStatusScreen';
 import { TimerScreen } from '../screens/emergency/TimerScreen';
 import { Stack } from './routes';
 
-/** Part of every stack: these work while the app is locked or the session has expired. */
+/** Also part of the overlay stacks, so these work while the app is locked or the session has expired. */
 export const emergencyScreens = (
   <>
     <Stack.Screen name="Timer" component={TimerScreen} options={{ title: 'Seizure timer' }} />

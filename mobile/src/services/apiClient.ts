@@ -67,7 +67,9 @@ export function createApiClient({
     const { status, json } = await fetchJson(method, path, body, timeoutMs);
     // A late response must not write one account's rows into the next account's database.
     if (token !== session.getState().token) {
-      throw new NetworkError(`${method} ${path} outlived its session`);
+      throw new NetworkError(
+        `${method} ${path} was discarded: the session token changed during the request`,
+      );
     }
     if (status < 400) return json as Result;
 

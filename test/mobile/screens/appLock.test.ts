@@ -55,7 +55,7 @@ test('a restart and a failed authentication leave it locked', async () => {
   await expectNoText(/Good morning/);
 });
 
-test("Android's own trip to the background for the prompt does not lock it again", async () => {
+test('the background state that Android reports during the prompt does not lock it again', async () => {
   await lockApp();
   phone.authenticator.authenticateOwner = async () => {
     phone.lifecycle.setValue('background');

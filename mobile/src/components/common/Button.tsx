@@ -9,11 +9,11 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
-  primary: { label: 'onBrand', border: 'brand' },
-  secondary: { label: 'brandText', border: 'brand' },
-  danger: { label: 'negative', border: 'negative' },
-  emergency: { label: 'onHelp', border: 'help' },
-  plain: { label: 'textMuted', border: 'transparent' },
+  primary: { label: 'onBrand', border: 'brand', fill: 'transparent' },
+  secondary: { label: 'brandText', border: 'brand', fill: 'transparent' },
+  danger: { label: 'negative', border: 'negative', fill: 'transparent' },
+  emergency: { label: 'onHelp', border: 'help', fill: 'help' },
+  plain: { label: 'textMuted', border: 'transparent', fill: 'transparent' },
 } satisfies Record<string, Record<string, ColorName>>;
 
 interface ButtonProps {
@@ -39,7 +39,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { label: labelColor, border } = VARIANT_COLORS[variant];
+  const { label: labelColor, border, fill } = VARIANT_COLORS[variant];
   return (
     <Touchable
       onPress={onPress}
@@ -49,8 +49,7 @@ export function Button({
       style={[
         styles.button,
         !isCompact && styles.regular,
-        { borderColor: colors[border] },
-        variant === 'emergency' && { backgroundColor: colors.help },
+        { borderColor: colors[border], backgroundColor: colors[fill] },
         style,
       ]}
     >

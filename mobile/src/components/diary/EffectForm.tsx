@@ -13,10 +13,10 @@ import { createEffectFormSchema, type EffectFormData } from '../../services/form
 import { Card } from '../common/Card';
 import { DateTimeField } from '../forms/DateTimeField';
 import { FormScreen } from '../forms/FormScreen';
+import { NotesField } from '../forms/NotesField';
 import { SegmentedField } from '../forms/SegmentedField';
 import { NO_LINK_OPTION, SelectField } from '../forms/SelectField';
 import { SeverityField } from '../forms/SeverityField';
-import { TextField } from '../forms/TextField';
 import { toOptions } from '../forms/toOptions';
 import { EffectNameField } from './EffectNameField';
 
@@ -85,13 +85,7 @@ export function EffectForm({ data }: EffectFormProps): ReactElement {
           label="Linked seizure"
           options={[NO_LINK_OPTION, ...seizureOptions]}
         />
-        <TextField
-          control={control}
-          name="notes"
-          label="Notes"
-          placeholder="Anything you want to remember"
-          multiline
-        />
+        <NotesField control={control} name="notes" />
       </Card>
     </FormScreen>
   );

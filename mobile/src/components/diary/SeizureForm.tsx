@@ -16,6 +16,7 @@ import { ExpandableSection } from '../forms/ExpandableSection';
 import { FormScreen } from '../forms/FormScreen';
 import { LabelSelectionField } from '../forms/LabelSelectionField';
 import { MultiSelectField } from '../forms/MultiSelectField';
+import { NotesField } from '../forms/NotesField';
 import { SeverityField } from '../forms/SeverityField';
 import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
@@ -125,13 +126,7 @@ export function SeizureForm({ data, timerStartedAt }: SeizureFormProps): ReactEl
           />
         </Card>
         <Card>
-          <TextField
-            control={control}
-            name="notes"
-            label="Notes"
-            placeholder="Anything you want to remember"
-            multiline
-          />
+          <NotesField control={control} name="notes" />
           <MemoLinkField control={control} />
         </Card>
       </ExpandableSection>

@@ -32,8 +32,8 @@ export function ChecklistRow({ dose }: ChecklistRowProps): ReactElement {
   }, "That dose couldn't be marked. Please try again.");
   const getMsSinceMark = (time: string): number =>
     dose.slotId && dose.actedAt ? Math.abs(getElapsedMs(dose.actedAt, time)) : Infinity;
-  const isSettling = useClock((time) => getMsSinceMark(time) < UNDO_DELAY_MS);
-  const canUndo = useClock((time) => getMsSinceMark(time) < UNDO_DURATION_MS) && !isSettling;
+  const isPressSuppressed = useClock((time) => getMsSinceMark(time) < UNDO_DELAY_MS);
+  const canUndo = useClock((time) => getMsSinceMark(time) < UNDO_DURATION_MS) && !isPressSuppressed;
 
   const title = formatDoseTitle(dose);
   function renderActions(): ReactNode {
@@ -75,7 +75,7 @@ export function ChecklistRow({ dose }: ChecklistRowProps): ReactElement {
       {...content}
       detail={joinDetails([isFromLastNight && 'Last night', content.detail])}
       actions={renderActions()}
-      onPress={isSettling ? undefined : () => navigation.navigate('Dose', { dose })}
+      onPress={isPressSuppressed ? undefined : () => navigation.navigate('Dose', { dose })}
     />
   );
 }

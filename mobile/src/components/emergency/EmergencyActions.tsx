@@ -1,26 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSeizureTimer } from '../../hooks/useSeizureTimer';
 import { Button } from '../common/Button';
 import { Columns } from '../common/Columns';
 import { Call911Button } from './Call911Button';
 import { OpenHelpNotice } from './OpenHelpNotice';
+import { TimerButton } from './TimerButton';
 
 /** With the Help button, what anyone holding the phone can do without signing in or unlocking. */
 export function EmergencyActions(): ReactElement {
   const navigation = useNavigation();
-  const { openTimer } = useSeizureTimer();
   return (
     <>
       <OpenHelpNotice />
       <Columns>
-        <Button
-          variant="secondary"
-          icon="stopwatch-outline"
-          label="Timer"
-          accessibilityLabel="Seizure timer"
-          onPress={openTimer}
-        />
+        <TimerButton />
         <Button
           variant="secondary"
           icon="heart-outline"

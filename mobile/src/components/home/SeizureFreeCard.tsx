@@ -9,12 +9,11 @@ import { useClock, useToday } from '../../hooks/useClock';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useProfile } from '../../hooks/useProfile';
 import { useLastSeizure } from '../../hooks/useSeizures';
-import { useSeizureTimer } from '../../hooks/useSeizureTimer';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Caption } from '../common/Caption';
 import { Card } from '../common/Card';
 import { QueryView } from '../common/QueryView';
+import { TimerButton } from '../emergency/TimerButton';
 
 function DayCounter({ lastSeizureAt }: { lastSeizureAt: Timestamp }): ReactElement {
   const { timeZone } = useProfile();
@@ -37,7 +36,6 @@ function DayCounter({ lastSeizureAt }: { lastSeizureAt: Timestamp }): ReactEleme
 }
 
 export function SeizureFreeCard(): ReactElement {
-  const { openTimer } = useSeizureTimer();
   const [isRestoring] = useDeviceState('isRestoring');
   const isNarrow = useIsNarrowLayout();
   const emptyText = isRestoring ? 'Looking for your seizures…' : 'No seizures logged yet';
@@ -54,14 +52,7 @@ export function SeizureFreeCard(): ReactElement {
           }
         </QueryView>
       </View>
-      <Button
-        variant="secondary"
-        isCompact
-        icon="stopwatch-outline"
-        label="Timer"
-        accessibilityLabel="Seizure timer"
-        onPress={openTimer}
-      />
+      <TimerButton isCompact />
     </Card>
   );
 }

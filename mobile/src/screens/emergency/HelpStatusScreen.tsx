@@ -7,11 +7,11 @@ import { Button } from '../../components/common/Button';
 import { Caption } from '../../components/common/Caption';
 import { Columns } from '../../components/common/Columns';
 import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Call911Button } from '../../components/emergency/Call911Button';
 import { describeHelpState } from '../../components/emergency/describeHelp';
+import { FirstAidRow } from '../../components/emergency/FirstAidRow';
 import { RecipientRow } from '../../components/emergency/RecipientRow';
 import { UndoToast } from '../../components/emergency/UndoToast';
 import { useServices } from '../../contexts/ServicesContext';
@@ -28,10 +28,10 @@ import type { ScreenProps } from '../../navigation/routes';
 const EXPECTED_POST_MS = 3 * SECOND_MS;
 const EXPECTED_DELIVERY_MS = 25 * SECOND_MS;
 /** For this long, the area where the Help button was holds no control. */
-const FINGER_GUARD_MS = 30 * SECOND_MS;
-const FINGER_GUARD_HEIGHT = 150;
+const TOUCH_EXCLUSION_MS = 30 * SECOND_MS;
+const TOUCH_EXCLUSION_HEIGHT = 150;
 
-export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'>): ReactElement {
+export function HelpStatusScreen({ route }: ScreenProps<'HelpStatus'>): ReactElement {
   const { requestId, requestedAt } = route.params;
   const { isOnline } = useStore(useServices().networkStore);
   const { timeZone } = useProfile();
@@ -49,7 +49,7 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
   const undoRemainingSec = useClock((now) =>
     Math.max(0, Math.ceil((HELP_UNDO_WINDOW_MS - getMsSincePress(now)) / SECOND_MS)),
   );
-  const isFingerGuarded = useClock((now) => getMsSincePress(now) < FINGER_GUARD_MS);
+  const hasTouchExclusion = useClock((now) => getMsSincePress(now) < TOUCH_EXCLUSION_MS);
   const isDelayed = useClock((now) => {
     if (pendingAction) {
       return !isOnline || getElapsedMs(pendingAction.requestedAt, now) >= EXPECTED_POST_MS;
@@ -69,7 +69,7 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
   return (
     <Screen
       footer={
-        <View style={isFingerGuarded && styles.fingerGuard}>
+        <View style={hasTouchExclusion && styles.touchExclusion}>
           <Caption isCentered>Evenkeel does not contact emergency services.</Caption>
         </View>
       }
@@ -98,12 +98,7 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
         )}
       </Columns>
       <ListGroup>
-        <ListRow
-          icon="heart-outline"
-          title="Seizure first aid"
-          detail="Show this to someone nearby"
-          onPress={() => navigation.navigate('FirstAid')}
-        />
+        <FirstAidRow />
       </ListGroup>
       {request && !isOpen && !pendingAction && hasDiaryAccess && (
         <Button variant="plain" label="Delete from diary" onPress={deleteRequest} />
@@ -113,5 +108,5 @@ export function HelpStatusScreen({ navigation, route }: ScreenProps<'HelpStatus'
 }
 
 const styles = StyleSheet.create({
-  fingerGuard: { minHeight: FINGER_GUARD_HEIGHT, justifyContent: 'flex-end' },
+  touchExclusion: { minHeight: TOUCH_EXCLUSION_HEIGHT, justifyContent: 'flex-end' },
 });

@@ -4,6 +4,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenTitle } from '../../components/common/ScreenTitle';
+import { FirstAidRow } from '../../components/emergency/FirstAidRow';
 import { useProfile } from '../../hooks/useProfile';
 
 export function MoreScreen(): ReactElement {
@@ -27,12 +28,7 @@ export function MoreScreen(): ReactElement {
           detail="Who gets your help requests"
           onPress={() => navigate('Caregivers')}
         />
-        <ListRow
-          icon="heart-outline"
-          title="Seizure first aid"
-          detail="Show this to someone nearby"
-          onPress={() => navigate('FirstAid')}
-        />
+        <FirstAidRow />
       </ListGroup>
       <ListGroup title="Your records">
         <ListRow

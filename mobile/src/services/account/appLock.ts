@@ -6,7 +6,7 @@ import type { Dialogs } from '../../platform/dialogs';
 import type { DeviceStore } from '../../stores/deviceStore';
 import { UserFacingError } from '../errors';
 
-/** An absence longer than this is not just a prompt. */
+/** After this long in the background, the app locks even if a prompt is open. */
 const MAX_PROMPT_DURATION_MS = 30 * SECOND_MS;
 
 export interface AppLock {
@@ -27,7 +27,7 @@ export function createAppLock(
     isCovered: false,
   }));
   let openPromptCount = 0;
-  let leftAt: Timestamp | null = null;
+  let backgroundedAt: Timestamp | null = null;
 
   async function runPrompt<Result>(showPrompt: () => Promise<Result>): Promise<Result> {
     openPromptCount++;
@@ -39,7 +39,7 @@ export function createAppLock(
     const isOwner =
       !(await authenticator.hasDeviceLock()) ||
       (await runPrompt(() => authenticator.authenticateOwner()));
-    if (isOwner) leftAt = null;
+    if (isOwner) backgroundedAt = null;
     return isOwner;
   }
 
@@ -47,11 +47,12 @@ export function createAppLock(
     store,
     runPrompt,
     handleAppState(state) {
-      const hasLeft = state === 'background' && openPromptCount === 0;
-      const wasAwayTooLong =
-        leftAt !== null && getElapsedMs(leftAt, clock.getNow()) > MAX_PROMPT_DURATION_MS;
-      leftAt = state === 'background' ? clock.getNow() : null;
-      if (deviceStore.getState().isAppLockEnabled && (hasLeft || wasAwayTooLong)) {
+      const isBackgrounded = state === 'background' && openPromptCount === 0;
+      const hasPromptTimedOut =
+        backgroundedAt !== null &&
+        getElapsedMs(backgroundedAt, clock.getNow()) > MAX_PROMPT_DURATION_MS;
+      backgroundedAt = state === 'background' ? clock.getNow() : null;
+      if (deviceStore.getState().isAppLockEnabled && (isBackgrounded || hasPromptTimedOut)) {
         store.setState({ isLocked: true });
       }
       store.setState({ isCovered: state !== 'active' && openPromptCount === 0 });

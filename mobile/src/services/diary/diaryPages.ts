@@ -33,7 +33,7 @@ function createEffectSource(kind: EffectKind): DiarySource {
   };
 }
 
-function toDoseEvent(dose: Dose): DiaryEvent {
+function toDiaryEvent(dose: Dose): DiaryEvent {
   return { kind: 'dose', id: dose.id, time: dose.actedAt ?? dose.scheduledAt, dose };
 }
 
@@ -41,11 +41,11 @@ function toDoseEvent(dose: Dose): DiaryEvent {
 const DIARY_SOURCES: DiarySource[] = [
   {
     kind: 'dose',
-    listEvents: async (db, query) => (await listMarkedDoses(db, query)).map(toDoseEvent),
+    listEvents: async (db, query) => (await listMarkedDoses(db, query)).map(toDiaryEvent),
   },
   {
     kind: 'dose',
-    listEvents: async (db, query, now) => (await listMissedDoses(db, query, now)).map(toDoseEvent),
+    listEvents: async (db, query, now) => (await listMissedDoses(db, query, now)).map(toDiaryEvent),
   },
   {
     kind: 'seizure',

@@ -35,7 +35,7 @@ export function createHelpService(context: ServiceContext): HelpService {
   const outbox = createHelpOutbox(context, location);
   const isPending = (action: HelpAction): boolean =>
     !signal.aborted && outbox.listActions().includes(action);
-  let isAskingUser = false;
+  let isConfirmationOpen = false;
   let latestSend: HelpAction | null = null;
 
   /** A failed action stays pending for the next attempt. */
@@ -88,7 +88,7 @@ export function createHelpService(context: ServiceContext): HelpService {
     return action;
   }
 
-  async function askWhetherToSend(action: HelpAction): Promise<void> {
+  async function confirmStaleSend(action: HelpAction): Promise<void> {
     // The request may have arrived although its response did not.
     await outbox.refreshRequest(action.requestId, LOOKUP_TIMEOUT_MS).catch(() => undefined);
     if (!isPending(action)) return;
@@ -114,9 +114,9 @@ export function createHelpService(context: ServiceContext): HelpService {
         getElapsedMs(action.requestedAt, clock.getNow()) >= MAX_UNCONFIRMED_AGE_MS;
       if (!needsConsent) {
         attemptAction(action);
-      } else if (!isAskingUser) {
-        isAskingUser = true;
-        void askWhetherToSend(action).finally(() => (isAskingUser = false));
+      } else if (!isConfirmationOpen) {
+        isConfirmationOpen = true;
+        void confirmStaleSend(action).finally(() => (isConfirmationOpen = false));
       }
     }
   }

@@ -17,7 +17,7 @@ const ARE_DOSES_MARKED = sql`(message.dose_ids is not null
   and cardinality(message.dose_ids) = (select count(*) from dose_events event
     where event.user_id = message.user_id and event.id = any(message.dose_ids)
       and event.status in ('taken', 'skipped') and not event.deleted))`;
-const IS_ALL_CLEAR_OVERTAKEN = sql`(message.kind = 'all_clear'
+const IS_ALL_CLEAR_SUPERSEDED = sql`(message.kind = 'all_clear'
   and exists (select from sms_messages later where later.user_id = message.user_id
     and later.kind = 'help' and later.id > message.id and later.attempt_count > 0))`;
 
@@ -48,7 +48,7 @@ export async function claimSmsBatch(
     where id = any(array(select id from claimed))
     returning id::float8, recipient, body, attempt_count as "attemptCount",
       expires_at <= ${now} or ${IS_ACCOUNT_DELETED} or ${IS_OPTED_OUT}
-        or ${ARE_DOSES_MARKED} or ${IS_ALL_CLEAR_OVERTAKEN} as "isSuppressed"`);
+        or ${ARE_DOSES_MARKED} or ${IS_ALL_CLEAR_SUPERSEDED} as "isSuppressed"`);
   return rows;
 }
 
